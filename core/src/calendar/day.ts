@@ -1,0 +1,67 @@
+/** A date in Japan, as `YYYY-MM-DD`. Days compare as strings. */
+export type Day = string;
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+// Japan has no summer time, so a fixed offset is exact and needs no Intl.
+const JAPAN_OFFSET_MS = 9 * HOUR_MS;
+
+// Formatting a Date is the slowest step of a plan run, and few distinct days are ever asked for.
+const daysByNumber = new Map<number, Day>();
+
+export function dayOf(instant: Instant): Day {
+  const dayNumber = Math.floor((instant + JAPAN_OFFSET_MS) / DAY_MS);
+  let day = daysByNumber.get(dayNumber);
+  if (day === undefined) {
+    day = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+    daysByNumber.set(dayNumber, day);
+  }
+  return day;
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+export function monthOf(day: Day): number {
+  return Number(day.slice(5, 7));
+}
+
+export function dayOfMonthOf(day: Day): number {
+  return Number(day.slice(8, 10));
+}
+
+/** The instant at which Japan's clocks show this time on this day. */
+export function instantOf(day: Day, hour = 0, minute = 0): Instant {
+  return Date.UTC(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day), hour, minute) - JAPAN_OFFSET_MS;
+}
+
+/** `2025-01-06T09:00:00+09:00`, with milliseconds only when there are any. */
+export function isoOf(instant: Instant): string {
+  return new Date(instant + JAPAN_OFFSET_MS).toISOString().replace(/(\.000)?Z$/, "+09:00");
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(instantOf(day) + JAPAN_OFFSET_MS).getUTCDay();
+}
+
+export function addDays(day: Day, count: number): Day {
+  return dayOf(instantOf(day) + count * DAY_MS);
+}
+
+/** A month past 12 rolls into later years. A day that the month lacks becomes its last day. */
+export function dayInMonth(year: number, month: number, dayOfMonth: number): Day {
+  return dayOf(Math.min(Date.UTC(year, month - 1, dayOfMonth), Date.UTC(year, month, 0)));
+}
+
+export function addMonths(day: Day, count: number): Day {
+  return dayInMonth(yearOf(day), monthOf(day) + count, dayOfMonthOf(day));
+}
+
+export function laterOf(first: Day, second: Day): Day {
+  return first > second ? first : second;
+}
