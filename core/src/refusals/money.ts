@@ -15,6 +15,8 @@ export const MONEY_REFUSALS = {
   not_tradable: [422, "This cannot be traded in the app"],
   no_price: [422, "There is no price for this yet"],
   trading_not_started: [422, "You can invest from the next business day after approval"],
+  frame_required: [422, "You hold this in both NISA frames; choose which to sell from"],
+  clock_backwards: [422, "The clock only moves forward"],
   not_cancellable: [422, "Only a pending order can be cancelled"],
   plan_needs_fund: [422, "A plan buys a fund"],
   plan_start_too_early: [422, "A plan can start tomorrow at the earliest"],

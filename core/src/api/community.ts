@@ -1,0 +1,1 @@
+export type CommunityMessage = { type: "post.hidden"; id: string };

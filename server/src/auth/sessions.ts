@@ -1,0 +1,35 @@
+import { hash, randomBytes } from "node:crypto";
+import { DAY_MS } from "@kotsubu/core/calendar/day";
+import type { Db } from "../db/database";
+import { runPrepared } from "../db/prepared";
+
+const SESSION_LIFE_MS = 30 * DAY_MS;
+
+export interface Member {
+  id: string;
+  role: "user" | "moderator";
+  accountId: number | null;
+  linkStatus: "active" | "expired" | null;
+  tokenHash: string;
+  expiresAt: number;
+}
+
+export async function issueToken(db: Db, userId: string): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await db
+    .insertInto("sessions")
+    .values({ tokenHash: hash("sha256", token), userId, expiresAt: Date.now() + SESSION_LIFE_MS })
+    .execute();
+  return token;
+}
+
+export async function memberWithToken(db: Db, token: string): Promise<Member | undefined> {
+  const [member] = await runPrepared<Member>(
+    db,
+    `select u.id, u.role, l.account_id, l.status as link_status, s.token_hash, s.expires_at
+     from sessions s join users u on u.id = s.user_id left join broker_links l on l.user_id = u.id
+     where s.token_hash = $1 and s.expires_at > $2`,
+    [hash("sha256", token), Date.now()],
+  );
+  return member;
+}

@@ -1,0 +1,23 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { MarketClock } from "./cycle/clock";
+import type { Db } from "./db/database";
+import type { EventBus } from "./events/bus";
+import type { MarketStore } from "./market/store";
+import type { Settings } from "./settings";
+
+/** What every route and background step works with. */
+export interface Context {
+  db: Db;
+  clock: MarketClock;
+  events: EventBus;
+  market: MarketStore;
+  settings: Settings;
+  log: FastifyBaseLogger;
+  demo: boolean;
+}
+
+declare module "fastify" {
+  interface FastifyInstance {
+    context: Context;
+  }
+}

@@ -1,0 +1,34 @@
+export default `
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  display_name text not null,
+  bio text,
+  role text not null default 'user' check (role in ('user', 'moderator')),
+  sample boolean not null default false,
+  created_at bigint not null,
+  deleted_at bigint
+);
+
+create table sessions (
+  token_hash text primary key,
+  user_id uuid not null references users,
+  expires_at bigint not null
+);
+create index on sessions (user_id);
+
+create table broker_links (
+  user_id uuid primary key references users,
+  account_id bigint not null unique,
+  status text not null check (status in ('active', 'expired')),
+  linked_at bigint not null
+);
+
+create table inbox (
+  user_id uuid not null,
+  id bigint generated always as identity,
+  notice jsonb not null,
+  created_at bigint not null,
+  read boolean not null default false,
+  primary key (user_id, id)
+);
+`;

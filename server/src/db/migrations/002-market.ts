@@ -1,0 +1,50 @@
+export default `
+create table market_state (
+  single boolean primary key default true check (single),
+  version bigint not null default 0,
+  closures jsonb not null default '[]'
+);
+insert into market_state default values;
+
+create table instruments (
+  code text primary key,
+  name text not null,
+  class text not null,
+  unit_size integer not null default 100,
+  categories text[] not null default '{}',
+  price_lag integer not null default 0,
+  settlement_lag integer not null default 2,
+  tsumitate boolean not null default false,
+  growth boolean not null default true,
+  closed_days jsonb not null default '[]',
+  retention_pct numeric(8, 4) not null default 0,
+  prospectus_version integer not null default 1,
+  tick jsonb,
+  version bigint not null,
+  history_version bigint not null default 0
+);
+create index on instruments (version);
+
+create table daily_prices (
+  code text not null references instruments,
+  day date not null,
+  price numeric(14, 4) not null check (price > 0),
+  primary key (code, day)
+);
+
+create table ticks (
+  code text not null references instruments,
+  at bigint not null,
+  id bigint generated always as identity,
+  price numeric(14, 4) not null check (price > 0),
+  primary key (code, at, id)
+);
+
+create table corporate_actions (
+  code text not null references instruments,
+  day date not null,
+  kind text not null,
+  action jsonb not null,
+  primary key (code, day, kind)
+);
+`;

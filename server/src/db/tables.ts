@@ -1,0 +1,6 @@
+import type { MemberTables } from "../auth/tables";
+import type { ClockTables } from "../cycle/clock";
+import type { MarketTables } from "../market/tables";
+
+/** Names are camelCase here and snake_case in SQL. Instants are `bigint` milliseconds; days are `date`. */
+export type Tables = MemberTables & ClockTables & MarketTables;

@@ -1,0 +1,5 @@
+import type { FastifyInstance } from "fastify";
+import { serviceRoutes } from "./service/routes";
+
+/** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
+export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [serviceRoutes];
