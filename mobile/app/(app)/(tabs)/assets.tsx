@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { Screen } from "@/lib/components/Screen";
+import { useCommonStrings } from "@/lib/i18n/strings";
+
+export default function AssetsTab(): ReactNode {
+  return <Screen tab title={useCommonStrings()("tab.assets")} />;
+}

@@ -1,0 +1,54 @@
+import { Children, type ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { FONTS, type Tone, TYPE, typeStyle, usePalette, type Variant, type Weight } from "@/lib/theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: Variant;
+  tone?: Tone;
+  weight?: Weight;
+  align?: "left" | "center" | "right";
+  /** Digits of equal width, for figures that change or line up. */
+  tabular?: boolean;
+  /** For codes and order numbers. */
+  mono?: boolean;
+  /** Caps the reader's text size, where a control cannot grow. */
+  maxScale?: number;
+}
+
+const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
+
+export function Text({
+  variant = "body",
+  tone = "main",
+  weight,
+  align,
+  tabular,
+  mono,
+  maxScale = TYPE[variant].maxScale,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  const japanese = Children.toArray(rest.children).some(
+    (child) => typeof child === "string" && JAPANESE.test(child),
+  );
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      {...rest}
+      style={[
+        typeStyle(variant, japanese, maxScale),
+        { color: palette[tone], textAlign: align },
+        weight && { fontWeight: weight },
+        tabular && styles.tabular,
+        mono && styles.mono,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+  mono: { fontFamily: FONTS.code, fontWeight: "500" },
+});

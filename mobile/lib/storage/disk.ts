@@ -1,0 +1,7 @@
+import { createMMKV } from "react-native-mmkv";
+
+/** Belongs to the phone, and outlives a sign-out. */
+export const deviceDisk = createMMKV({ id: "device" });
+
+/** Belongs to whoever is signed in, and is wiped when they leave. */
+export const memberDisk = createMMKV({ id: "member" });

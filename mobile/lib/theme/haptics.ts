@@ -1,0 +1,7 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
+
+export const haptics = {
+  tick: (): void => void selectionAsync(),
+  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
+  error: (): void => void notificationAsync(NotificationFeedbackType.Error),
+};
