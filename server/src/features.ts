@@ -1,5 +1,9 @@
 import type { FastifyInstance } from "fastify";
+import { inboxRoutes } from "./inbox/routes";
 import { serviceRoutes } from "./service/routes";
 
 /** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
-export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [serviceRoutes];
+export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
+  serviceRoutes,
+  inboxRoutes,
+];

@@ -1,6 +1,7 @@
 import type { MemberTables } from "../auth/tables";
 import type { ClockTables } from "../cycle/clock";
+import type { InboxTables } from "../inbox/tables";
 import type { MarketTables } from "../market/tables";
 
 /** Names are camelCase here and snake_case in SQL. Instants are `bigint` milliseconds; days are `date`. */
-export type Tables = MemberTables & ClockTables & MarketTables;
+export type Tables = MemberTables & InboxTables & ClockTables & MarketTables;
