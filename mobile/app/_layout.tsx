@@ -1,19 +1,25 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "@/lib/api/cache";
+import { keepCacheSaved, restoreCache } from "@/lib/api/savedCache";
 import { ToastHost } from "@/lib/components/Toast";
+import { KeepFresh } from "@/lib/live/KeepFresh";
 import { durationMs } from "@/lib/theme";
 import { Themed } from "@/lib/theme/Themed";
 
+restoreCache();
+
 export default function RootLayout(): ReactNode {
+  useEffect(() => keepCacheSaved(), []);
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
         <Themed>
           <Stack screenOptions={{ headerShown: false, animationDuration: durationMs.push }} />
           <ToastHost />
+          <KeepFresh />
         </Themed>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -22,6 +22,8 @@ interface ReadOptions {
   enabled?: boolean;
   /** Keeps the last reply on screen while one for other parts loads. */
   keepPrevious?: boolean;
+  /** Off for personal details, which must not be written to the phone's storage. */
+  saved?: boolean;
 }
 
 type QueryOptions<Data, Selected> = ReadOptions &
@@ -47,12 +49,13 @@ function useMayCall(declared: Endpoint): boolean {
 export function useApi<E extends Endpoint, Selected = Reply<E>>(
   declared: E,
   parts: Parts<E>,
-  { enabled = true, keepPrevious, ...options }: QueryOptions<Reply<E>, Selected> = {},
+  { enabled = true, keepPrevious, saved, ...options }: QueryOptions<Reply<E>, Selected> = {},
 ): UseQueryResult<Selected, ApiError> {
   return useQuery<Reply<E>, ApiError, Selected>({
     queryKey: queryKeyOf(declared, parts),
     queryFn: ({ signal }) => send(declared, parts, { signal }),
     enabled: useMayCall(declared) && enabled,
+    meta: { access: declared.access, saved },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
   });
@@ -66,7 +69,7 @@ function itemsOf<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedApi<E extends Endpoint>(
   declared: E,
   parts: Parts<E>,
-  { enabled = true, keepPrevious }: ReadOptions = {},
+  { enabled = true, keepPrevious, saved }: ReadOptions = {},
 ): PagedQuery<ItemOf<E>> {
   const { query } = parts as { query?: object };
   return useInfiniteQuery({
@@ -77,6 +80,7 @@ export function usePagedApi<E extends Endpoint>(
     getNextPageParam: (page) => page.nextCursor,
     select: itemsOf<ItemOf<E>>,
     enabled: useMayCall(declared) && enabled,
+    meta: { access: declared.access, saved },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -13,6 +13,8 @@ export const MONEY_JA: Record<keyof typeof MONEY_REFUSALS, string> = {
   nisa_not_eligible: "この買い方ではNISAを利用できません",
   insufficient_cash: "買付余力が足りません",
   exceeds_holding: "この口座の保有数を超えています",
+  frame_required: "両方のNISA枠で保有しています。売却する枠を選んでください",
+  clock_backwards: "時間は先にしか進められません",
   prospectus_required: "先に目論見書をご確認ください",
   not_tradable: "この銘柄はアプリでは取引できません",
   no_price: "この銘柄にはまだ価格がありません",
