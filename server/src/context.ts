@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { MarketClock } from "./cycle/clock";
 import type { Db } from "./db/database";
 import type { EventBus } from "./events/bus";
+import type { Keys } from "./keys/keys";
 import type { MarketStore } from "./market/store";
 import type { Settings } from "./settings";
 
@@ -10,6 +11,7 @@ export interface Context {
   db: Db;
   clock: MarketClock;
   events: EventBus;
+  keys: Keys;
   market: MarketStore;
   settings: Settings;
   log: FastifyBaseLogger;

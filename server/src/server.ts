@@ -7,6 +7,7 @@ import { EventBus } from "./events/bus";
 import { FEATURES } from "./features";
 import { answerErrors } from "./http/errors";
 import { serveWebApp } from "./http/web-app";
+import { openKeys } from "./keys/keys";
 import { MarketStore } from "./market/store";
 import type { Settings } from "./settings";
 
@@ -15,11 +16,21 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
   const database = await openDatabase(settings);
   const { db } = database;
   await migrate(db);
+  const keys = await openKeys(db, settings);
   const events = await EventBus.open(database);
   const clock = await MarketClock.open(db, events, settings.PRACTICE_NOW);
 
   const app = Fastify({ logger: { level: settings.LOG_LEVEL } });
-  app.decorate("context", { db, clock, events, market: new MarketStore(), settings, log: app.log, demo });
+  app.decorate("context", {
+    db,
+    clock,
+    events,
+    keys,
+    market: new MarketStore(),
+    settings,
+    log: app.log,
+    demo,
+  });
   app.decorateRequest("member", null);
   app.addHook("onClose", () => database.close());
   app.setValidatorCompiler(validatorCompiler);

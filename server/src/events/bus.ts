@@ -8,6 +8,8 @@ export interface Topics {
   members: { userIds: string[]; message: ServerMessage };
   /** For every socket; a `price` goes only to those that watch its code. */
   everyone: ServerMessage;
+  /** For every socket but these members'. */
+  everyoneBut: { userIds: string[]; message: ServerMessage };
   /** One token was revoked or, without a hash, all of this member's. */
   signedOut: { userId: string; tokenHash?: string };
   clock: { stoppedAt: number | null; offsetMs: number };

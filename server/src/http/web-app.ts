@@ -1,10 +1,9 @@
-import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
+import { WEB_APP_DIR } from "../paths";
 
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  const root = fileURLToPath(new URL("../../../mobile/dist", import.meta.url));
-  await app.register(fastifyStatic, { root, serve: false });
+  await app.register(fastifyStatic, { root: WEB_APP_DIR, serve: false });
   app.get("/", (_, reply) => reply.redirect("/app/"));
   app.get("/app", (_, reply) => reply.redirect("/app/"));
   app.get<{ Params: { "*": string } }>("/app/*", ({ params }, reply) =>

@@ -1,0 +1,20 @@
+import { Command } from "commander";
+import { description, version } from "../../../package.json";
+
+/** Each file's default export is its command. Only the one asked for is loaded, so small commands start fast. */
+const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
+  serve: () => import("./serve"),
+};
+
+const program = new Command("kotsubu").description(description).version(version);
+const asked = Object.entries(COMMANDS).filter(([name]) => name === process.argv[2]);
+
+try {
+  for (const [, load] of asked.length > 0 ? asked : Object.entries(COMMANDS)) {
+    program.addCommand((await load()).default);
+  }
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.LOG_LEVEL === "debug" ? error : `error: ${(error as Error).message}`);
+  process.exit(1);
+}
