@@ -1,0 +1,21 @@
+import { keptIndexes } from "@kotsubu/core/market/thinning";
+import { line } from "d3-shape";
+import type { Layout } from "./geometry";
+
+// A peak and a trough to every three points of width is as much as a thin line can show.
+const POINTS_PER_WIDTH = 2 / 3;
+
+/** An SVG path through `values`, thinned to what its width can show. */
+export function linePath(values: readonly number[], { xs, yOf, box }: Omit<Layout, "lunch">): string {
+  const path = line<number>(
+    (index) => xs[index]!,
+    (index) => yOf(values[index]!),
+  ).digits(1);
+  return path(keptIndexes(values, Math.ceil((box.right - box.left) * POINTS_PER_WIDTH))) ?? "";
+}
+
+/** A small triangle with its tip on a point: under the line for a buy, over it for a sale. */
+export function pointerPath(x: number, y: number, side: "buy" | "sell"): string {
+  const away = side === "buy" ? 1 : -1;
+  return `M${x.toFixed(1)},${(y + away * 3).toFixed(1)}l4.5,${away * 8}h-9z`;
+}
