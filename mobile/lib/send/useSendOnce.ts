@@ -1,0 +1,109 @@
+import type { Endpoint, Reply, Sent } from "@kotsubu/core/api/endpoint";
+import { onlineManager } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+import { useMMKVString } from "react-native-mmkv";
+import { ApiError } from "@/lib/api/ApiError";
+import type { Parts } from "@/lib/api/call";
+import { useApiMutation } from "@/lib/api/hooks";
+import { newRequestId } from "@/lib/api/requestId";
+import { memberDisk } from "@/lib/storage/disk";
+import { haptics } from "@/lib/theme/haptics";
+
+export type BodyOf<E extends Endpoint> =
+  Sent<E> extends { body: infer Body } ? Omit<Body, "requestId"> : never;
+
+interface Saved<Body> {
+  requestId: string;
+  body: Body;
+}
+
+export interface Sender<Body> {
+  /** Sends the body. While an equal one is unconfirmed, this is a retry and keeps its request ID. */
+  send: (body: Body) => void;
+  isSending: boolean;
+  /** Why the last try was turned down. A lost reply is no refusal: it sets `unconfirmed`. */
+  error: ApiError | null;
+  /** What was sent and never answered, without its password. It outlives a restart. */
+  unconfirmed: Omit<Body, "password"> | null;
+  retry: () => void;
+  /** Stops asking about what is unconfirmed. */
+  discard: () => void;
+  clearError: () => void;
+}
+
+interface SendOptions<E extends Endpoint> {
+  /** Names the one place on disk for this kind of request. */
+  slot: string;
+  params?: Record<string, string>;
+  refreshes?: Endpoint[];
+  onSent: (reply: Reply<E>) => void;
+}
+
+const keyOf = (slot: string): string => `unconfirmed.${slot}`;
+
+function savedIn<Body>(stored: string | undefined): Saved<Body> | null {
+  return stored ? (JSON.parse(stored) as Saved<Body>) : null;
+}
+
+/** The body that waits in a slot, for pointing the member back to it from another screen. */
+export function useUnconfirmed<Body>(slot: string): Body | null {
+  return savedIn<Body>(useMMKVString(keyOf(slot), memberDisk)[0])?.body ?? null;
+}
+
+/** Only a broken rule proves that an earlier try did nothing: other refusals come before the ID is looked up. */
+function provesNothingHappened({ status, code }: ApiError): boolean {
+  return status === 422 && code !== "wrong_password";
+}
+
+/** Sends a write so that it happens once, however often it is tried. Nothing is ever sent by itself. */
+export function useSendOnce<E extends Endpoint>(
+  declared: E,
+  { slot, params, refreshes, onSent }: SendOptions<E>,
+): Sender<BodyOf<E>> {
+  const key = keyOf(slot);
+  const waiting = useUnconfirmed<BodyOf<E>>(slot);
+  const { mutateAsync } = useApiMutation(declared, { refreshes });
+  const [flight, setFlight] = useState<"first" | "retry" | null>(null);
+  const [error, setError] = useState<ApiError | null>(null);
+  // State is a render late for a double tap.
+  const busy = useRef(false);
+
+  async function send(body: BodyOf<E>): Promise<void> {
+    if (busy.current) return;
+    if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
+    const kept = { ...(body as object), password: undefined };
+    const earlier = savedIn(memberDisk.getString(key));
+    const isRetry = earlier !== null && JSON.stringify(earlier.body) === JSON.stringify(kept);
+    const requestId = isRetry ? earlier.requestId : newRequestId();
+    busy.current = true;
+    setError(null);
+    setFlight(isRetry ? "retry" : "first");
+    memberDisk.set(key, JSON.stringify({ requestId, body: kept }));
+    try {
+      const parts = { params, body: { ...(body as object), requestId } };
+      const reply = await mutateAsync(parts as unknown as Parts<E>);
+      memberDisk.remove(key);
+      haptics.success();
+      onSent(reply);
+    } catch (thrown) {
+      if (!(thrown instanceof ApiError)) throw thrown;
+      haptics.error();
+      if (thrown.uncertain) return;
+      if (!isRetry || provesNothingHappened(thrown)) memberDisk.remove(key);
+      setError(thrown);
+    } finally {
+      busy.current = false;
+      setFlight(null);
+    }
+  }
+
+  return {
+    send: (body) => void send(body),
+    isSending: flight !== null,
+    error,
+    unconfirmed: flight === "first" ? null : waiting,
+    retry: () => void (waiting && send(waiting)),
+    discard: () => void memberDisk.remove(key),
+    clearError: () => setError(null),
+  };
+}
