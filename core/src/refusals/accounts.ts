@@ -1,4 +1,17 @@
 export const ACCOUNT_REFUSALS = {
+  wrong_credentials: [401, "The login ID or password is not right"],
+  wrong_password: [422, "The password is not right"],
+  too_many_attempts: [429, "Too many tries; please try again in {{minutes}} min"],
+  login_id_invalid: [422, "Enter a login ID of up to 254 characters"],
+  login_id_taken: [422, "This login ID is in use; choose another or sign in"],
+  password_too_short: [422, "Use a password of 8 characters or more"],
+  password_too_long: [422, "Use a password of up to 128 characters"],
+  password_guessable: [422, "This password is too easy to guess; choose another"],
+  no_password: [422, "This practice member has no password"],
+  display_name_invalid: [422, "Enter a name of 1 to 20 characters"],
+  bio_too_long: [422, "Keep the bio to 160 characters"],
   link_required: [403, "Open or link an account first"],
   link_expired: [409, "Re-link account"],
+  account_taken: [422, "This brokerage account is linked to another member"],
+  already_linked: [422, "You already have a linked account; unlink it first"],
 } as const;

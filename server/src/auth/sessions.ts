@@ -1,5 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import { DAY_MS } from "@kotsubu/core/calendar/day";
+import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 
@@ -32,4 +33,21 @@ export async function memberWithToken(db: Db, token: string): Promise<Member | u
     [hash("sha256", token), Date.now()],
   );
   return member;
+}
+
+/** Revokes one token or, without a hash, all of the member's. Their sockets close on every server. */
+export async function revokeTokens({ db, events }: Context, userId: string, tokenHash?: string): Promise<void> {
+  const theirs = db.deleteFrom("sessions").where("userId", "=", userId);
+  await (tokenHash ? theirs.where("tokenHash", "=", tokenHash) : theirs).execute();
+  await events.publish("signedOut", { userId, tokenHash });
+}
+
+export async function revokeOtherTokens({ db, events }: Context, member: Member): Promise<void> {
+  const revoked = await db
+    .deleteFrom("sessions")
+    .where("userId", "=", member.id)
+    .where("tokenHash", "!=", member.tokenHash)
+    .returning(["userId", "tokenHash"])
+    .execute();
+  await events.publish("signedOut", ...revoked);
 }

@@ -9,12 +9,32 @@ create table users (
   deleted_at bigint
 );
 
+create table credentials (
+  user_id uuid primary key references users,
+  login_id text not null unique,
+  password_hash text not null
+);
+
+create table known_sources (
+  user_id uuid not null references credentials on delete cascade,
+  source_hash text not null,
+  expires_at bigint not null,
+  primary key (user_id, source_hash)
+);
+
+create table attempts (
+  bucket_hash text primary key,
+  count integer not null,
+  expires_at bigint not null
+);
+
 create table sessions (
   token_hash text primary key,
   user_id uuid not null references users,
   expires_at bigint not null
 );
 create index on sessions (user_id);
+create index on sessions (expires_at);
 
 create table broker_links (
   user_id uuid primary key references users,

@@ -1,0 +1,81 @@
+import { changePassword, editProfile, getMe, signIn, signOut, signOutEverywhere, signUp } from "@kotsubu/core/api/auth";
+import { DONE } from "@kotsubu/core/api/common";
+import type { Reply } from "@kotsubu/core/api/endpoint";
+import { bioRefusal, displayNameRefusal, loginIdRefusal, passwordRefusal } from "@kotsubu/core/members/rules";
+import { Refusal, type RefusalCode } from "@kotsubu/core/refusal";
+import { countCharacters, tidyLine, tidyText } from "@kotsubu/core/text/characters";
+import type { FastifyInstance } from "fastify";
+import { readLink } from "../accounts/links";
+import { route } from "../http/route";
+import { createMember, loginIdOf, readUser } from "./members";
+import { hashPassword } from "./passwords";
+import { issueToken, revokeOtherTokens, revokeTokens } from "./sessions";
+import { confirmPassword, proveCredentials, rememberSource } from "./sign-in";
+import { spendTry } from "./throttle";
+
+const SIGN_UPS_FROM_ONE_ADDRESS = 500;
+
+function refuseIf(code: RefusalCode | null): void {
+  if (code) throw new Refusal(code);
+}
+
+export function authRoutes(app: FastifyInstance): void {
+  const { context } = app;
+  const { db, clock } = context;
+
+  async function signedIn(userId: string, address: string): Promise<Reply<typeof signIn>> {
+    return {
+      token: await issueToken(db, userId),
+      user: await readUser(db, userId),
+      deviceKey: await rememberSource(db, userId, address),
+    };
+  }
+
+  route(app, signUp, async ({ body, request }) => {
+    const { loginId, password, displayName } = body;
+    refuseIf(loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName));
+    await spendTry(db, [{ name: ["sign-up", request.ip], triesPerWindow: SIGN_UPS_FROM_ONE_ADDRESS }]);
+    const user = await createMember(db, { ...body, createdAt: clock.now() });
+    return signedIn(user.id, request.ip);
+  });
+
+  route(app, signIn, async ({ body: { loginId, password, deviceKey }, request: { ip: address } }) =>
+    signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address),
+  );
+
+  route(app, signOut, async ({ member }) => {
+    await revokeTokens(context, member.id, member.tokenHash);
+    return DONE;
+  });
+
+  route(app, signOutEverywhere, async ({ member }) => {
+    await revokeTokens(context, member.id);
+    return DONE;
+  });
+
+  route(app, changePassword, async ({ body, member }) => {
+    const loginId = await loginIdOf(db, member.id);
+    if (loginId === null) throw new Refusal("no_password");
+    refuseIf(passwordRefusal(body.newPassword, loginId));
+    await confirmPassword(context, member, body.currentPassword);
+    const passwordHash = await hashPassword(body.newPassword);
+    await db.updateTable("credentials").set({ passwordHash }).where("userId", "=", member.id).execute();
+    await revokeOtherTokens(context, member);
+    return DONE;
+  });
+
+  route(app, getMe, async ({ member }) => ({
+    user: await readUser(db, member.id),
+    loginId: await loginIdOf(db, member.id),
+    link: await readLink(db, member.id, clock.now()),
+  }));
+
+  route(app, editProfile, async ({ body, member }) => {
+    const current = await readUser(db, member.id);
+    const { displayName = current.displayName, bio = current.bio } = body;
+    refuseIf(displayNameRefusal(displayName) ?? bioRefusal(bio ?? ""));
+    const profile = { displayName: tidyLine(displayName), bio: bio && countCharacters(bio) > 0 ? tidyText(bio) : null };
+    await db.updateTable("users").set(profile).where("id", "=", member.id).execute();
+    return { ...current, ...profile };
+  });
+}

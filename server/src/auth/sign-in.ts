@@ -1,0 +1,78 @@
+import { hash, randomBytes } from "node:crypto";
+import { DAY_MS } from "@kotsubu/core/calendar/day";
+import { foldLoginId } from "@kotsubu/core/members/rules";
+import { Refusal } from "@kotsubu/core/refusal";
+import type { Context } from "../context";
+import type { Db } from "../db/database";
+import { passwordMatches } from "./passwords";
+import type { Member } from "./sessions";
+import { throttleGuess, type Bucket } from "./throttle";
+
+const KNOWN_SOURCE_LIFE_MS = 365 * DAY_MS;
+const TRIES_FROM_ONE_SOURCE = 10;
+const TRIES_FROM_ALL_STRANGERS = 50;
+const TRIES_FROM_ONE_ADDRESS = 300;
+
+/** Where a sign-in comes from. */
+export interface Source {
+  address: string;
+  deviceKey?: string | null;
+}
+
+const addressHash = (address: string): string => hash("sha256", `address ${address}`);
+const deviceHash = (deviceKey: string): string => hash("sha256", `device ${deviceKey}`);
+
+/** Remembers a source that has proved the password, and gives the key that its device keeps. */
+export async function rememberSource(db: Db, userId: string, address: string): Promise<string> {
+  const deviceKey = randomBytes(32).toString("base64url");
+  const expiresAt = Date.now() + KNOWN_SOURCE_LIFE_MS;
+  await db
+    .insertInto("knownSources")
+    .values([addressHash(address), deviceHash(deviceKey)].map((sourceHash) => ({ userId, sourceHash, expiresAt })))
+    .onConflict((conflict) => conflict.columns(["userId", "sourceHash"]).doUpdateSet({ expiresAt }))
+    .execute();
+  return deviceKey;
+}
+
+/** A device or address that has signed in before has its own allowance, which strangers elsewhere cannot use up. */
+async function bucketsFor(db: Db, loginId: string, { address, deviceKey }: Source): Promise<Bucket[]> {
+  const [ofAddress, ofDevice] = [addressHash(address), deviceHash(deviceKey ?? "")];
+  const known = await db
+    .selectFrom("knownSources")
+    .innerJoin("credentials", "credentials.userId", "knownSources.userId")
+    .select("sourceHash")
+    .where("loginId", "=", loginId)
+    .where("sourceHash", "in", [ofAddress, ofDevice])
+    .execute();
+  if (known.some(({ sourceHash }) => sourceHash === ofDevice)) {
+    return [{ name: ["sign-in", loginId, ofDevice], triesPerWindow: TRIES_FROM_ONE_SOURCE }];
+  }
+  const buckets = [
+    { name: ["sign-in address", address], triesPerWindow: TRIES_FROM_ONE_ADDRESS },
+    { name: ["sign-in", loginId, ofAddress], triesPerWindow: TRIES_FROM_ONE_SOURCE },
+  ];
+  if (known.length > 0) return buckets;
+  return [...buckets, { name: ["sign-in", loginId], triesPerWindow: TRIES_FROM_ALL_STRANGERS }];
+}
+
+/** The ID of the member whose credentials these are. An unknown ID is answered and throttled like a known one. */
+export async function proveCredentials(db: Db, typedId: string, password: string, source: Source): Promise<string> {
+  const loginId = foldLoginId(typedId);
+  const userId = await throttleGuess(db, await bucketsFor(db, loginId, source), async () => {
+    const stored = await db.selectFrom("credentials").selectAll().where("loginId", "=", loginId).executeTakeFirst();
+    return (await passwordMatches(stored?.passwordHash, password)) ? stored?.userId : undefined;
+  });
+  if (!userId) throw new Refusal("wrong_credentials");
+  return userId;
+}
+
+/** Asks a signed-in member for the password again. A practice member who was handed a token has none to give. */
+export async function confirmPassword(context: Context, member: Member, password: string): Promise<void> {
+  const { db } = context;
+  const stored = await db.selectFrom("credentials").selectAll().where("userId", "=", member.id).executeTakeFirst();
+  if (!stored) return;
+  const bucket = { name: ["confirm", member.tokenHash], triesPerWindow: TRIES_FROM_ONE_SOURCE };
+  if (!(await throttleGuess(db, [bucket], () => passwordMatches(stored.passwordHash, password)))) {
+    throw new Refusal("wrong_password");
+  }
+}
