@@ -64,7 +64,7 @@ export const getMe = endpoint({
   path: "/me",
   access: "member",
   summary: "The signed-in member and their link",
-  response: z.object({ 
+  response: z.object({
     user: UserSchema,
     /** Null for a practice member who was handed a token and has no password. */
     loginId: z.string().nullable(),

@@ -12,14 +12,24 @@ export async function linkAccount(db: Db, userId: string, accountId: number, now
     .values({ userId, accountId, ...link })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const mine = await db.selectFrom("brokerLinks").select("accountId").where("userId", "=", userId).executeTakeFirst();
+  const mine = await db
+    .selectFrom("brokerLinks")
+    .select("accountId")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
   if (!mine) throw new Refusal("account_taken");
   if (mine.accountId !== accountId) throw new Refusal("already_linked");
   await db.updateTable("brokerLinks").set(link).where("userId", "=", userId).execute();
 }
 
 export async function readLink(db: Db, userId: string, now: Instant): Promise<BrokerLink | null> {
-  const { rows } = await sql<{ accountId: number; status: "active" | "expired"; linkedAt: number; nisaFromYear: number | null; tradesFrom: Day }>`
+  const { rows } = await sql<{
+    accountId: number;
+    status: "active" | "expired";
+    linkedAt: number;
+    nisaFromYear: number | null;
+    tradesFrom: Day;
+  }>`
     select l.account_id, l.status, l.linked_at, a.nisa_from_year, a.trades_from
     from broker_links l join accounts a on a.id = l.account_id where l.user_id = ${userId}`.execute(db);
   if (!rows[0]) return null;

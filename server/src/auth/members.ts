@@ -27,14 +27,19 @@ export async function readUser(db: Db, userId: string): Promise<User> {
 }
 
 export async function loginIdOf(db: Db, userId: string): Promise<string | null> {
-  const stored = await db.selectFrom("credentials").select("loginId").where("userId", "=", userId).executeTakeFirst();
+  const stored = await db
+    .selectFrom("credentials")
+    .select("loginId")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
   return stored?.loginId ?? null;
 }
 
 /** A member without a login ID and password can act only with a token that they were handed. */
 export async function createMember(db: Db, member: NewMember): Promise<User> {
   const { displayName, loginId, password, createdAt = Date.now(), ...profile } = member;
-  const credentials = loginId && password && { loginId: foldLoginId(loginId), passwordHash: await hashPassword(password) };
+  const credentials = loginId &&
+    password && { loginId: foldLoginId(loginId), passwordHash: await hashPassword(password) };
   const insert = async (trx: Db): Promise<User> => {
     const user = await trx
       .insertInto("users")

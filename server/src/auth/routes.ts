@@ -1,4 +1,12 @@
-import { changePassword, editProfile, getMe, signIn, signOut, signOutEverywhere, signUp } from "@kotsubu/core/api/auth";
+import {
+  changePassword,
+  editProfile,
+  getMe,
+  signIn,
+  signOut,
+  signOutEverywhere,
+  signUp,
+} from "@kotsubu/core/api/auth";
 import { DONE } from "@kotsubu/core/api/common";
 import type { Reply } from "@kotsubu/core/api/endpoint";
 import { bioRefusal, displayNameRefusal, loginIdRefusal, passwordRefusal } from "@kotsubu/core/members/rules";
@@ -33,7 +41,9 @@ export function authRoutes(app: FastifyInstance): void {
 
   route(app, signUp, async ({ body, request }) => {
     const { loginId, password, displayName } = body;
-    refuseIf(loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName));
+    refuseIf(
+      loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName),
+    );
     await spendTry(db, [{ name: ["sign-up", request.ip], triesPerWindow: SIGN_UPS_FROM_ONE_ADDRESS }]);
     const user = await createMember(db, { ...body, createdAt: clock.now() });
     return signedIn(user.id, request.ip);
@@ -74,7 +84,10 @@ export function authRoutes(app: FastifyInstance): void {
     const current = await readUser(db, member.id);
     const { displayName = current.displayName, bio = current.bio } = body;
     refuseIf(displayNameRefusal(displayName) ?? bioRefusal(bio ?? ""));
-    const profile = { displayName: tidyLine(displayName), bio: bio && countCharacters(bio) > 0 ? tidyText(bio) : null };
+    const profile = {
+      displayName: tidyLine(displayName),
+      bio: bio && countCharacters(bio) > 0 ? tidyText(bio) : null,
+    };
     await db.updateTable("users").set(profile).where("id", "=", member.id).execute();
     return { ...current, ...profile };
   });

@@ -36,7 +36,11 @@ export async function memberWithToken(db: Db, token: string): Promise<Member | u
 }
 
 /** Revokes one token or, without a hash, all of the member's. Their sockets close on every server. */
-export async function revokeTokens({ db, events }: Context, userId: string, tokenHash?: string): Promise<void> {
+export async function revokeTokens(
+  { db, events }: Context,
+  userId: string,
+  tokenHash?: string,
+): Promise<void> {
   const theirs = db.deleteFrom("sessions").where("userId", "=", userId);
   await (tokenHash ? theirs.where("tokenHash", "=", tokenHash) : theirs).execute();
   await events.publish("signedOut", { userId, tokenHash });

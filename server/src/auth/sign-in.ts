@@ -28,7 +28,9 @@ export async function rememberSource(db: Db, userId: string, address: string): P
   const expiresAt = Date.now() + KNOWN_SOURCE_LIFE_MS;
   await db
     .insertInto("knownSources")
-    .values([addressHash(address), deviceHash(deviceKey)].map((sourceHash) => ({ userId, sourceHash, expiresAt })))
+    .values(
+      [addressHash(address), deviceHash(deviceKey)].map((sourceHash) => ({ userId, sourceHash, expiresAt })),
+    )
     .onConflict((conflict) => conflict.columns(["userId", "sourceHash"]).doUpdateSet({ expiresAt }))
     .execute();
   return deviceKey;
@@ -56,10 +58,19 @@ async function bucketsFor(db: Db, loginId: string, { address, deviceKey }: Sourc
 }
 
 /** The ID of the member whose credentials these are. An unknown ID is answered and throttled like a known one. */
-export async function proveCredentials(db: Db, typedId: string, password: string, source: Source): Promise<string> {
+export async function proveCredentials(
+  db: Db,
+  typedId: string,
+  password: string,
+  source: Source,
+): Promise<string> {
   const loginId = foldLoginId(typedId);
   const userId = await throttleGuess(db, await bucketsFor(db, loginId, source), async () => {
-    const stored = await db.selectFrom("credentials").selectAll().where("loginId", "=", loginId).executeTakeFirst();
+    const stored = await db
+      .selectFrom("credentials")
+      .selectAll()
+      .where("loginId", "=", loginId)
+      .executeTakeFirst();
     return (await passwordMatches(stored?.passwordHash, password)) ? stored?.userId : undefined;
   });
   if (!userId) throw new Refusal("wrong_credentials");
@@ -69,7 +80,11 @@ export async function proveCredentials(db: Db, typedId: string, password: string
 /** Asks a signed-in member for the password again. A practice member who was handed a token has none to give. */
 export async function confirmPassword(context: Context, member: Member, password: string): Promise<void> {
   const { db } = context;
-  const stored = await db.selectFrom("credentials").selectAll().where("userId", "=", member.id).executeTakeFirst();
+  const stored = await db
+    .selectFrom("credentials")
+    .selectAll()
+    .where("userId", "=", member.id)
+    .executeTakeFirst();
   if (!stored) return;
   const bucket = { name: ["confirm", member.tokenHash], triesPerWindow: TRIES_FROM_ONE_SOURCE };
   if (!(await throttleGuess(db, [bucket], () => passwordMatches(stored.passwordHash, password)))) {
