@@ -1,7 +1,7 @@
 export const ACCOUNT_REFUSALS = {
   wrong_credentials: [401, "The login ID or password is not right"],
   wrong_password: [422, "The password is not right"],
-  too_many_attempts: [429, "Too many tries; please try again in {{minutes}} min"],
+  too_many_guesses: [429, "Too many tries; please try again in {{minutes}} min"],
   login_id_invalid: [422, "Enter a login ID of up to 254 characters"],
   login_id_taken: [422, "This login ID is in use; choose another or sign in"],
   password_too_short: [422, "Use a password of 8 characters or more"],

@@ -15,11 +15,12 @@ import { countCharacters, tidyLine, tidyText } from "@kotsubu/core/text/characte
 import type { FastifyInstance } from "fastify";
 import { readLink } from "../accounts/links";
 import { route } from "../http/route";
+import { countAttempt } from "../limits/strict";
 import { createMember, loginIdOf, readUser } from "./members";
 import { hashPassword } from "./passwords";
 import { issueToken, revokeOtherTokens, revokeTokens } from "./sessions";
 import { confirmPassword, proveCredentials, rememberSource } from "./sign-in";
-import { spendTry } from "./throttle";
+import { GUESS_WINDOW_MS } from "./throttle";
 
 const SIGN_UPS_FROM_ONE_ADDRESS = 500;
 
@@ -44,7 +45,11 @@ export function authRoutes(app: FastifyInstance): void {
     refuseIf(
       loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName),
     );
-    await spendTry(db, [{ name: ["sign-up", request.ip], triesPerWindow: SIGN_UPS_FROM_ONE_ADDRESS }]);
+    await countAttempt(db, {
+      key: `sign-up:${request.ip}`,
+      limit: SIGN_UPS_FROM_ONE_ADDRESS,
+      windowMs: GUESS_WINDOW_MS,
+    });
     const user = await createMember(db, { ...body, createdAt: clock.now() });
     return signedIn(user.id, request.ip);
   });

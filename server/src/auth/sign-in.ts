@@ -6,12 +6,11 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { passwordMatches } from "./passwords";
 import type { Member } from "./sessions";
-import { throttleGuess, type Bucket } from "./throttle";
+import { GUESSES_FROM_ONE_SOURCE, throttleGuess, type Allowance } from "./throttle";
 
 const KNOWN_SOURCE_LIFE_MS = 365 * DAY_MS;
-const TRIES_FROM_ONE_SOURCE = 10;
-const TRIES_FROM_ALL_STRANGERS = 50;
-const TRIES_FROM_ONE_ADDRESS = 300;
+const GUESSES_FROM_ALL_STRANGERS = 50;
+const SIGN_INS_FROM_ONE_ADDRESS = 600;
 
 /** Where a sign-in comes from. */
 export interface Source {
@@ -37,7 +36,11 @@ export async function rememberSource(db: Db, userId: string, address: string): P
 }
 
 /** A device or address that has signed in before has its own allowance, which strangers elsewhere cannot use up. */
-async function bucketsFor(db: Db, loginId: string, { address, deviceKey }: Source): Promise<Bucket[]> {
+async function allowancesFor(
+  db: Db,
+  loginId: string,
+  { address, deviceKey }: Source,
+): Promise<[Allowance, ...Allowance[]]> {
   const [ofAddress, ofDevice] = [addressHash(address), deviceHash(deviceKey ?? "")];
   const known = await db
     .selectFrom("knownSources")
@@ -46,15 +49,14 @@ async function bucketsFor(db: Db, loginId: string, { address, deviceKey }: Sourc
     .where("loginId", "=", loginId)
     .where("sourceHash", "in", [ofAddress, ofDevice])
     .execute();
-  if (known.some(({ sourceHash }) => sourceHash === ofDevice)) {
-    return [{ name: ["sign-in", loginId, ofDevice], triesPerWindow: TRIES_FROM_ONE_SOURCE }];
-  }
-  const buckets = [
-    { name: ["sign-in address", address], triesPerWindow: TRIES_FROM_ONE_ADDRESS },
-    { name: ["sign-in", loginId, ofAddress], triesPerWindow: TRIES_FROM_ONE_SOURCE },
-  ];
-  if (known.length > 0) return buckets;
-  return [...buckets, { name: ["sign-in", loginId], triesPerWindow: TRIES_FROM_ALL_STRANGERS }];
+  const own = (source: string): Allowance => ({
+    key: `sign-in:${source}:${loginId}`,
+    limit: GUESSES_FROM_ONE_SOURCE,
+  });
+  if (known.some(({ sourceHash }) => sourceHash === ofDevice)) return [own(ofDevice)];
+  const anyId = { key: `sign-in-address:${address}`, limit: SIGN_INS_FROM_ONE_ADDRESS };
+  const strangers = { key: `sign-in-strangers:${loginId}`, limit: GUESSES_FROM_ALL_STRANGERS };
+  return known.length > 0 ? [own(ofAddress), anyId] : [own(ofAddress), anyId, strangers];
 }
 
 /** The ID of the member whose credentials these are. An unknown ID is answered and throttled like a known one. */
@@ -65,7 +67,7 @@ export async function proveCredentials(
   source: Source,
 ): Promise<string> {
   const loginId = foldLoginId(typedId);
-  const userId = await throttleGuess(db, await bucketsFor(db, loginId, source), async () => {
+  const userId = await throttleGuess(db, await allowancesFor(db, loginId, source), async () => {
     const stored = await db
       .selectFrom("credentials")
       .selectAll()
@@ -86,8 +88,8 @@ export async function confirmPassword(context: Context, member: Member, password
     .where("userId", "=", member.id)
     .executeTakeFirst();
   if (!stored) return;
-  const bucket = { name: ["confirm", member.tokenHash], triesPerWindow: TRIES_FROM_ONE_SOURCE };
-  if (!(await throttleGuess(db, [bucket], () => passwordMatches(stored.passwordHash, password)))) {
+  const allowance = { key: `confirm:${member.tokenHash}`, limit: GUESSES_FROM_ONE_SOURCE };
+  if (!(await throttleGuess(db, [allowance], () => passwordMatches(stored.passwordHash, password)))) {
     throw new Refusal("wrong_password");
   }
 }

@@ -12,7 +12,6 @@ export interface MemberTables {
   };
   credentials: { userId: string; loginId: string; passwordHash: string };
   knownSources: { userId: string; sourceHash: string; expiresAt: number };
-  attempts: { bucketHash: string; count: number; expiresAt: number };
   sessions: { tokenHash: string; userId: string; expiresAt: number };
   brokerLinks: { userId: string; accountId: number; status: "active" | "expired"; linkedAt: number };
 }

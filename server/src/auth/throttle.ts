@@ -1,56 +1,34 @@
-import { hash } from "node:crypto";
 import { MINUTE_MS } from "@kotsubu/core/calendar/day";
 import { Refusal } from "@kotsubu/core/refusal";
-import { sql } from "kysely";
 import type { Db } from "../db/database";
+import { countAttempt, forgetAttempts } from "../limits/strict";
 
-const WINDOW_MS = 15 * MINUTE_MS;
+export const GUESS_WINDOW_MS = 15 * MINUTE_MS;
+export const GUESSES_FROM_ONE_SOURCE = 10;
 
-/** Tries that are counted together, across all servers. */
-export interface Bucket {
-  name: string[];
-  triesPerWindow: number;
+export interface Allowance {
+  key: string;
+  limit: number;
 }
 
-// People type passwords into ID fields, so a bucket's name is not stored as it is.
-const hashOf = (bucket: Bucket): string => hash("sha256", JSON.stringify(bucket.name));
-
-/** Counts one try in each bucket in turn, and refuses at the first that is full. */
-export async function spendTry(db: Db, buckets: Bucket[]): Promise<void> {
-  for (const bucket of buckets) {
-    const now = Date.now();
-    const lapsed = sql`attempts.expires_at <= ${now}`;
-    const { count, expiresAt } = await db
-      .insertInto("attempts")
-      .values({ bucketHash: hashOf(bucket), count: 1, expiresAt: now + WINDOW_MS })
-      .onConflict((conflict) =>
-        conflict.column("bucketHash").doUpdateSet({
-          count: sql`case when ${lapsed} then 1 else least(attempts.count, ${bucket.triesPerWindow}) + 1 end`,
-          expiresAt: sql`case when ${lapsed} then excluded.expires_at else attempts.expires_at end`,
-        }),
-      )
-      .returning(["count", "expiresAt"])
-      .executeTakeFirstOrThrow();
-    if (count > bucket.triesPerWindow) {
-      throw new Refusal("too_many_attempts", { minutes: Math.ceil((expiresAt - now) / MINUTE_MS) });
-    }
-  }
-}
-
-/** Counts a guess before it is checked, so that a burst cannot outrun the limit, and gives a right one back. */
+/**
+ * Counts a guess at a password before checking it, so that a burst cannot outrun the limit. A right guess
+ * clears the guesser's own count. That count comes first, so one guesser cannot use up the shared ones.
+ */
 export async function throttleGuess<Found>(
   db: Db,
-  buckets: Bucket[],
+  [own, ...shared]: [Allowance, ...Allowance[]],
   check: () => Promise<Found>,
 ): Promise<Found> {
-  await spendTry(db, buckets);
-  const found = await check();
-  for (const bucket of found ? buckets : []) {
-    await db
-      .updateTable("attempts")
-      .set({ count: sql`greatest(count - 1, 0)` })
-      .where("bucketHash", "=", hashOf(bucket))
-      .execute();
+  try {
+    for (const allowance of [own, ...shared])
+      await countAttempt(db, { ...allowance, windowMs: GUESS_WINDOW_MS });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const minutes = Math.ceil(Number(error.values?.retryAfterSeconds) / 60);
+    throw new Refusal("too_many_guesses", { ...error.values, minutes });
   }
+  const found = await check();
+  if (found) await forgetAttempts(db, own.key);
   return found;
 }

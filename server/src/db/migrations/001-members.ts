@@ -22,12 +22,6 @@ create table known_sources (
   primary key (user_id, source_hash)
 );
 
-create table attempts (
-  bucket_hash text primary key,
-  count integer not null,
-  expires_at bigint not null
-);
-
 create table sessions (
   token_hash text primary key,
   user_id uuid not null references users,
