@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/lib/components/Text";
+import { space } from "@/lib/theme";
+
+interface Figure {
+  label: string;
+  value: string;
+  testID?: string;
+}
+
+/** Labelled figures side by side, which wrap when there is no room. */
+export function Figures({ figures, large }: { figures: Figure[]; large?: boolean }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value, testID }) => (
+        <View key={label} style={styles.figure}>
+          <Text variant="caption" tone="quiet">
+            {label}
+          </Text>
+          <Text variant={large ? "heading" : "label"} tabular testID={testID}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: space.sm },
+  figure: { flexGrow: 1, minWidth: "22%", maxWidth: "100%", gap: 2 },
+});

@@ -1,0 +1,20 @@
+import type { Plan } from "@kotsubu/core/api/plans";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Tag } from "@/lib/components/Tag";
+import { space } from "@/lib/theme";
+import { usePlanStrings } from "./strings";
+
+export function PlanTags({ plan }: { plan: Plan }): ReactNode {
+  const t = usePlanStrings();
+  return (
+    <View style={styles.tags}>
+      <Tag label={t(`status.${plan.status}`)} tone={plan.status === "active" ? "accent" : "second"} />
+      <Tag label={t(`frame.${plan.frame}`)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: space.xs + 2 },
+});

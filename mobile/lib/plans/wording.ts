@@ -1,0 +1,37 @@
+import type { PlanChoices } from "@kotsubu/core/api/plans";
+import { type Day, yearOf } from "@kotsubu/core/calendar/day";
+import { useService } from "@/lib/api/useService";
+import { useDates } from "@/lib/i18n/dates";
+import { usePlanStrings } from "./strings";
+
+/** The day of the month that stands for its end. */
+export const MONTH_END = 31;
+
+type Schedule = Pick<PlanChoices, "frequency" | "dayOfMonth" | "dayOfWeek">;
+
+interface PlanWording {
+  /** `every business day`, `毎月25日` */
+  rhythm: (schedule: Schedule) => string;
+  /** `¥100 every business day` */
+  terms: (schedule: Schedule, amount: string) => string;
+  /** With its weekday within this year, and with its year otherwise. */
+  runDay: (day: Day) => string;
+}
+
+export function usePlanWording(): PlanWording {
+  const t = usePlanStrings();
+  const dates = useDates();
+  const { today } = useService();
+
+  function rhythm({ frequency, dayOfMonth, dayOfWeek }: Schedule): string {
+    if (frequency === "daily") return t("rhythm.daily");
+    if (frequency === "weekly") return t("rhythm.weekly", { weekday: dates.weekdayName(dayOfWeek ?? 1) });
+    return dayOfMonth === MONTH_END ? t("rhythm.monthEnd") : t("rhythm.monthly", { day: dayOfMonth ?? 1 });
+  }
+
+  return {
+    rhythm,
+    terms: (schedule, amount) => t("terms", { amount, rhythm: rhythm(schedule) }),
+    runDay: (day) => (yearOf(day) === yearOf(today) ? dates.weekdayAndDay(day) : dates.day(day)),
+  };
+}
