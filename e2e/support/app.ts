@@ -11,15 +11,16 @@ interface OpenOptions {
   textScale?: number;
 }
 
-/** Two frames, and then until a sheet or a press has stopped moving. */
+/** Waits until the fonts are in and a sheet or a press has stopped moving. */
 async function settle(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    const positions = () =>
-      [...document.querySelectorAll("[role=heading], [role=button]")].map((part) => JSON.stringify(part.getBoundingClientRect())).join();
-    for (let before = ""; before !== (before = positions() || "none"); ) {
+    let before, after;
+    do {
       await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 120));
-    }
+      const parts = [...document.querySelectorAll("[role=heading], [role=button]")];
+      [before, after] = [after, JSON.stringify(parts.map((part) => part.getBoundingClientRect()))];
+    } while (before !== after);
   });
 }
 
@@ -49,7 +50,10 @@ export function appOn(page: Page, url: string) {
 
     /** Text on the screen in front. The screens behind it stay in the page, hidden. */
     text: (text: string | RegExp) =>
-      page.getByText(text, { exact: true }).filter({ visible: true }).and(page.locator(":not([aria-hidden=true] *)")),
+      page
+        .getByText(text, { exact: true })
+        .filter({ visible: true })
+        .and(page.locator(":not([aria-hidden=true] *)")),
     button: (name: string | RegExp) => page.getByRole("button", { name, exact: true }),
     field: (name: string | RegExp) => page.getByRole("textbox", { name, exact: true }),
     tab: (name: string) => page.getByRole("tab", { name, exact: true }),
@@ -57,13 +61,18 @@ export function appOn(page: Page, url: string) {
 
     /** Waits until the phone has saved a reply from this route, as it would have before a restart. */
     saved: (route: string) =>
-      page.waitForFunction((key) => Object.values(localStorage).some((value) => value.includes(key)), `"queryKey":["${route}"`),
+      page.waitForFunction(
+        (key) => Object.values(localStorage).some((value) => value.includes(key)),
+        `"queryKey":["${route}"`,
+      ),
 
     /** Cuts the API off. The app's own files still load, as they do on a phone, so `page.reload()` is a restart. */
     async goOffline() {
       reachable = false;
       await page.route(isApi, (route) => route.abort());
-      await page.routeWebSocket(/\/ws$/, (socket) => (reachable ? void socket.connectToServer() : socket.close()));
+      await page.routeWebSocket(/\/ws$/, (socket) =>
+        reachable ? void socket.connectToServer() : socket.close(),
+      );
       await page.evaluate(() => navigator.connection.dispatchEvent(new Event("change")));
     },
     async goOnline() {

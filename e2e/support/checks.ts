@@ -7,7 +7,10 @@ export async function accessibilityFaults(page: Page) {
     .setLegacyMode()
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)} ${node.failureSummary}`),
+    nodes.map(
+      (node) =>
+        `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)} ${node.failureSummary}`,
+    ),
   );
 }
 
@@ -20,13 +23,15 @@ export function cutOffText(page: Page) {
     while (walker.nextNode()) {
       const text = walker.currentNode.textContent.trim();
       const parent = walker.currentNode.parentElement;
-      if (!text || !parent.checkVisibility({ opacityProperty: true }) || parent.closest("[aria-hidden=true]")) continue;
+      if (!text || !parent.checkVisibility({ opacityProperty: true }) || parent.closest("[aria-hidden=true]"))
+        continue;
       const range = document.createRange();
       range.selectNodeContents(walker.currentNode);
       const drawn = range.getBoundingClientRect();
       for (let box = parent; box; box = box.parentElement) {
         const style = getComputedStyle(box);
-        if (style.overflowX === "auto" || style.overflowX === "scroll" || style.webkitLineClamp !== "none") break;
+        if (style.overflowX === "auto" || style.overflowX === "scroll" || style.webkitLineClamp !== "none")
+          break;
         if (style.overflowX !== "hidden" && box !== document.body) continue;
         const { left, right } = box.getBoundingClientRect();
         if (drawn.left < left - 1 || drawn.right > right + 1) {

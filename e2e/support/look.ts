@@ -1,4 +1,5 @@
-// Pictures of screens in the demo, for judging by eye: npm run look -- [--as LOGIN|visitor|new] [--out DIR] [--height N] PATH...
+// Pictures of screens in the demo, for judging by eye: npm run look -- [--as saver|beginner|moderator|new|visitor]
+// [--click BUTTON_PATTERN]... [--height 844] [--out FOLDER] PATH...
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
 import { startTestServer } from "../../server/test/support/server";
@@ -27,8 +28,8 @@ const VARIANTS = [
 async function memberOf(server) {
   if (values.as === "visitor") return undefined;
   if (values.as === "new") return server.newMember({ cashYen: 1_234_567_890 });
-  const { items } = await server.visitor.get("/demo/members");
-  const { loginId, password } = items.find((member) => member.loginId === values.as);
+  const samples = await server.visitor.get("/demo/members");
+  const { loginId, password } = samples.find((member) => member.kind === values.as);
   return server.visitor.post("/auth/sign-in", { loginId, password });
 }
 
@@ -39,16 +40,26 @@ try {
   for (const path of positionals) {
     const pictures = [];
     for (const { width, ...variant } of VARIANTS) {
-      const context = await browser.newContext({ ...PHONE, viewport: { width, height: Number(values.height) } });
+      const context = await browser.newContext({
+        ...PHONE,
+        viewport: { width, height: Number(values.height) },
+      });
       const page = await context.newPage();
       page.on("pageerror", (error) => console.log(`${path} crashed: ${error.message}`));
       const app = appOn(page, server.url);
       await app.open(path, { as, ...variant });
       await page.waitForLoadState("networkidle");
-      for (const name of values.click) await page.getByRole("button", { name: new RegExp(name) }).first().click();
+      for (const name of values.click)
+        await page
+          .getByRole("button", { name: new RegExp(name) })
+          .first()
+          .click();
       await app.settle();
       pictures.push(await page.screenshot());
-      const faults = [...(await cutOffText(page)).map((text) => `cut off: ${text}`), ...(width === 390 ? await accessibilityFaults(page) : [])];
+      const faults = [
+        ...(await cutOffText(page)).map((text) => `cut off: ${text}`),
+        ...(width === 390 ? await accessibilityFaults(page) : []),
+      ];
       for (const fault of faults) console.log(`${path} ${variant.language} ${width}: ${fault}`);
       await context.close();
     }
