@@ -1,1 +1,21 @@
-export const COMMUNITY_REFUSALS = {} as const;
+export const COMMUNITY_REFUSALS = {
+  post_empty: [422, "Write something first"],
+  post_too_long: [422, "A post can hold up to 1,000 characters"],
+  private_memo_only: [422, "Only a memo can be private"],
+  tag_unknown: [422, "No share or fund has this code"],
+  tag_mismatch: [422, "The tag must be the share or fund of the attached card"],
+  one_attachment: [422, "Attach one trade, plan or price move at most"],
+  trade_not_made: [422, "A cancelled or rejected order cannot be attached"],
+  move_unknown: [422, "Tag a share or fund that has prices for this period"],
+  replies_closed: [422, "This post cannot be replied to"],
+  best_answer_invalid: [422, "Choose another member's reply to your question"],
+  search_too_short: [422, "Type two or more characters, or one kanji"],
+  not_yourself: [422, "You cannot do this to yourself"],
+  following_full: [422, "You can follow up to 2,000 members"],
+  report_own: [422, "You cannot report your own post or profile"],
+  report_reason_missing: [422, "Choose a reason"],
+  report_too_long: [422, "A report can hold up to 500 characters"],
+  profile_unsafe: [422, "A name or bio cannot hold contact details, invitations or promises of profit"],
+  suspended: [403, "Your community access is suspended; your investing is not affected"],
+  edited_since_review: [409, "The author has edited this since; please read it again"],
+} as const;
