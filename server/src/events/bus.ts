@@ -1,5 +1,5 @@
 import type { ServerMessage } from "@kotsubu/core/api/live";
-import { sql } from "kysely";
+import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "../db/database";
 
 /** What servers tell each other. A feature adds its own topics by augmenting this interface. */
@@ -12,45 +12,70 @@ export interface Topics {
   everyoneBut: { userIds: string[]; message: ServerMessage };
   /** One token was revoked or, without a hash, all of this member's. */
   signedOut: { userId: string; tokenHash?: string };
+  /** For this server alone: it lost touch for a while and may have missed events. */
+  reconnected: null;
   clock: { stoppedAt: number | null; offsetMs: number };
 }
 
-const CHANNEL = "kotsubu";
-// A notification holds under 8,000 bytes.
-const MEMBERS_PER_NOTIFICATION = 150;
+type Event = [topic: keyof Topics, payload: unknown];
 
 /** Reaches every server, this one included. Publish after the commit, never inside a transaction. */
 export class EventBus {
-  private readonly handlers = new Map<keyof Topics, ((payload: never) => void)[]>();
+  private readonly handlers = new Map<keyof Topics, ((payload: never) => unknown)[]>();
+  private waiting: Event[] = [];
+  private sent: Promise<void> = Promise.resolve();
 
-  private constructor(private readonly database: Database) {}
+  private constructor(
+    private readonly database: Database,
+    private readonly log: FastifyBaseLogger,
+  ) {}
 
-  static async open(database: Database): Promise<EventBus> {
-    const bus = new EventBus(database);
-    await database.listen(CHANNEL, (text) => {
-      const [topic, payload] = JSON.parse(text) as [keyof Topics, never];
-      for (const handler of bus.handlers.get(topic) ?? []) handler(payload);
+  static async open(database: Database, log: FastifyBaseLogger): Promise<EventBus> {
+    const bus = new EventBus(database, log);
+    await database.listen({
+      onMessage: (text) => (JSON.parse(text) as Event[]).forEach((event) => bus.deliver(event)),
+      onGap() {
+        log.warn("The database is back in touch");
+        bus.deliver(["reconnected", null]);
+      },
     });
     return bus;
   }
 
-  on<Topic extends keyof Topics>(topic: Topic, handler: (payload: Topics[Topic]) => void): void {
+  on<Topic extends keyof Topics>(topic: Topic, handler: (payload: Topics[Topic]) => unknown): void {
     this.handlers.set(topic, [...(this.handlers.get(topic) ?? []), handler]);
   }
 
+  /**
+   * Events published while others are on their way go together in the next trip. Never fails: the change
+   * is already committed, and phones reload what they show when they reconnect.
+   */
   async publish<Topic extends keyof Topics>(topic: Topic, ...payloads: Topics[Topic][]): Promise<void> {
     if (payloads.length === 0) return;
-    const texts = payloads.map((payload) => JSON.stringify([topic, payload]));
-    await sql`select pg_notify(${CHANNEL}, text) from unnest(${texts}::text[]) as text`.execute(
-      this.database.db,
-    );
+    if (this.waiting.length === 0) this.sent = this.sent.then(() => this.sendWaiting());
+    for (const payload of payloads) this.waiting.push([topic, payload]);
+    await this.sent;
   }
 
   async tellMembers(userIds: string[], message: ServerMessage): Promise<void> {
-    const payloads: Topics["members"][] = [];
-    for (let start = 0; start < userIds.length; start += MEMBERS_PER_NOTIFICATION) {
-      payloads.push({ userIds: userIds.slice(start, start + MEMBERS_PER_NOTIFICATION), message });
+    if (userIds.length > 0) await this.publish("members", { userIds, message });
+  }
+
+  private async sendWaiting(): Promise<void> {
+    const events = this.waiting;
+    this.waiting = [];
+    try {
+      await this.database.notify(JSON.stringify(events));
+    } catch (error) {
+      this.log.error({ err: error }, "Events could not be sent");
     }
-    await this.publish("members", ...payloads);
+  }
+
+  private deliver([topic, payload]: Event): void {
+    for (const handler of this.handlers.get(topic) ?? []) {
+      new Promise((resolve) => resolve(handler(payload as never))).catch((error: unknown) =>
+        this.log.error({ err: error, topic }, "An event could not be handled"),
+      );
+    }
   }
 }

@@ -6,6 +6,8 @@ import pg from "pg";
 import { createServer } from "../../src/server";
 import { readSettings } from "../../src/settings";
 import { clientFor, OPERATOR_TOKEN } from "./client";
+import { copyEmptyDatabase } from "./embedded-template";
+import { checkReplies } from "./replies";
 
 async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -20,6 +22,8 @@ export async function newStorage() {
   if (process.env.TEST_DATABASE_URL) {
     await administer(`create database ${name}`);
     environment.DATABASE_URL = new URL(name, process.env.TEST_DATABASE_URL).href;
+  } else {
+    await copyEmptyDatabase(environment.DATA_DIR);
   }
   return {
     environment,
@@ -45,10 +49,13 @@ export async function startTestServer({
     ...environment,
   });
   const app = await createServer(settings, demo);
+  checkReplies(app);
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
   return {
     ...clientFor(url),
     app,
+    /** Another server given these as its `environment` shares this one's PostgreSQL database. */
+    storage: storage.environment,
     context: app.context,
     async stop() {
       await app.close();
