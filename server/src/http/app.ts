@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { Refusal } from "@kotsubu/core/refusal";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 import helmet from "helmet";
 import type { Settings } from "../settings";
 import { answerError, answerUnreadable } from "./errors";
@@ -38,7 +38,7 @@ export function createApp(settings: Settings): FastifyInstance {
     frameworkErrors: answerError,
     clientErrorHandler: answerUnreadable,
     // Addresses hold search words and consent codes. Metrics count requests instead.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
       serializers: { err: ({ name, message, code, stack = "" }) => ({ type: name, message, code, stack }) },
