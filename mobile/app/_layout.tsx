@@ -5,13 +5,17 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "@/lib/api/cache";
 import { keepCacheSaved, restoreCache } from "@/lib/api/savedCache";
 import { ToastHost } from "@/lib/components/Toast";
+import { useDocumentLanguage } from "@/lib/i18n/useDocumentLanguage";
 import { KeepFresh } from "@/lib/live/KeepFresh";
 import { durationMs } from "@/lib/theme";
 import { Themed } from "@/lib/theme/Themed";
 
+export { CrashScreen as ErrorBoundary } from "@/lib/faults/CrashScreen";
+
 restoreCache();
 
 export default function RootLayout(): ReactNode {
+  useDocumentLanguage();
   useEffect(() => keepCacheSaved(), []);
   return (
     <GestureHandlerRootView>

@@ -1,4 +1,6 @@
-import Constants from "expo-constants";
+/** Set when the app is bundled. See docs/phone-app.md. */
+export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL ?? "http://127.0.0.1:8787").replace(/\/+$/, "");
 
-/** Set when the app is built; see app.config.ts. */
-export const SERVER_URL: string = Constants.expoConfig?.extra?.serverUrl;
+if (!__DEV__ && !SERVER_URL.startsWith("https://")) {
+  throw new Error("A release build needs an https:// address in EXPO_PUBLIC_SERVER_URL.");
+}

@@ -65,3 +65,7 @@ export function keepCacheSaved(): () => void {
     save.cancel();
   };
 }
+
+export function forgetSavedCache(): void {
+  memberDisk.remove(KEY);
+}

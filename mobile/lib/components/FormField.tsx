@@ -6,12 +6,15 @@ import { TextField, type TextFieldProps } from "./TextField";
 interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** For a form with no resolver: gives a refusal code or a sentence if the text will not do. */
+  rule?: (typed: string, values: Values) => string | null;
 }
 
 /** A `TextField` in a react-hook-form form. An error message that is a refusal code is translated. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  rule,
   error,
   ...rest
 }: FormFieldProps<Values, Output>): ReactNode {
@@ -19,7 +22,11 @@ export function FormField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({
+    control,
+    name,
+    rules: rule && { validate: (typed, values) => rule(typed, values) ?? true },
+  });
   const message = fieldState.error?.message;
   return (
     <TextField

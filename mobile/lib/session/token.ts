@@ -1,25 +1,25 @@
 import { router } from "expo-router";
 import { wipeCache } from "@/lib/api/cache";
 import { createStore } from "@/lib/storage/store";
-import { readToken, writeToken } from "./vault";
+import { readSecret, writeSecret } from "./vault";
 
-export const sessionToken = createStore(readToken());
+export const sessionToken = createStore(readSecret("token"));
 
-/** Swaps the token and keeps the cache, for the same member: after a change of password, say. */
-export function replaceToken(token: string | null): void {
-  writeToken(token);
+function changeMember(token: string | null): void {
+  writeSecret("token", token);
   sessionToken.set(token);
+  wipeCache();
 }
 
 export function beginSession(token: string): void {
-  replaceToken(token);
-  wipeCache();
+  changeMember(token);
 }
 
 /** Forgets the member on this phone and returns to Welcome. */
 export function endSession(): void {
-  replaceToken(null);
-  wipeCache();
+  // Signing out also closes the socket, and either may be noticed first.
+  if (sessionToken.get() === null) return;
+  changeMember(null);
   if (router.canDismiss()) router.dismissAll();
   router.replace("/welcome");
 }

@@ -1,12 +1,12 @@
-import { deleteItemAsync, getItem, setItem, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from "expo-secure-store";
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItem, setItem } from "expo-secure-store";
 
-const KEY = "kotsubu.token";
+export type Secret = "token" | "deviceKey" | "diskKey";
 
-export function readToken(): string | null {
-  return getItem(KEY);
+export function readSecret(name: Secret): string | null {
+  return getItem(`kotsubu.${name}`);
 }
 
-export function writeToken(token: string | null): void {
-  if (token === null) void deleteItemAsync(KEY);
-  else setItem(KEY, token, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY });
+export function writeSecret(name: Secret, value: string | null): void {
+  if (value === null) void deleteItemAsync(`kotsubu.${name}`);
+  else setItem(`kotsubu.${name}`, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
 }

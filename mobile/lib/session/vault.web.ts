@@ -1,10 +1,10 @@
-const KEY = "kotsubu.token";
+import type { Secret } from "./vault";
 
-export function readToken(): string | null {
-  return localStorage.getItem(KEY);
+export function readSecret(name: Secret): string | null {
+  return localStorage.getItem(`kotsubu.${name}`);
 }
 
-export function writeToken(token: string | null): void {
-  if (token === null) localStorage.removeItem(KEY);
-  else localStorage.setItem(KEY, token);
+export function writeSecret(name: Secret, value: string | null): void {
+  if (value === null) localStorage.removeItem(`kotsubu.${name}`);
+  else localStorage.setItem(`kotsubu.${name}`, value);
 }

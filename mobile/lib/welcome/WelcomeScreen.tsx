@@ -36,6 +36,17 @@ export function WelcomeScreen(): ReactNode {
         />
       }
       contentStyle={styles.content}
+      footer={
+        <>
+          <AccountButtons />
+          <Button
+            kind="quiet"
+            compact
+            label={t("lookAround")}
+            onPress={() => router.dismissTo("/discover")}
+          />
+        </>
+      }
     >
       <View style={styles.pitch}>
         <View accessible role="heading" aria-level={1} style={styles.headline}>
@@ -55,20 +66,16 @@ export function WelcomeScreen(): ReactNode {
           ))}
         </View>
       </View>
-      <View style={styles.stack}>
-        <AccountButtons />
-        <Button kind="quiet" compact label={t("lookAround")} onPress={() => router.dismissTo("/discover")} />
-        <Text variant="caption" tone="quiet" align="center">
-          {t("risk")}
-        </Text>
-      </View>
+      <Text variant="caption" tone="quiet" align="center">
+        {t("risk")}
+      </Text>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   signIn: { marginRight: space.md },
-  content: { paddingBottom: space.lg },
+  content: { paddingBottom: 0 },
   pitch: { flexGrow: 1, justifyContent: "center", gap: space.hero, paddingVertical: space.hero },
   headline: {
     flexDirection: "row",

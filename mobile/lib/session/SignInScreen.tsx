@@ -1,0 +1,61 @@
+import { signIn } from "@kotsubu/core/api/auth";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useApiMutation } from "@/lib/api/hooks";
+import { Banner } from "@/lib/components/Banner";
+import { Button } from "@/lib/components/Button";
+import { FormField } from "@/lib/components/FormField";
+import { StepScreen } from "@/lib/components/StepScreen";
+import { useErrorText } from "@/lib/i18n/useErrorText";
+import { SampleMembers } from "./SampleMembers";
+import { useSessionStrings } from "./strings";
+import { useEntry } from "./useEntry";
+import { readSecret } from "./vault";
+
+export function SignInScreen(): ReactNode {
+  const t = useSessionStrings();
+  const errorText = useErrorText();
+  const { enter, switchTo } = useEntry();
+  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { loginId: "", password: "" } });
+  const request = useApiMutation(signIn, { refreshes: [], onSuccess: enter });
+
+  function send({ loginId, password }: { loginId: string; password: string }): void {
+    if (!request.isPending)
+      request.mutate({ body: { loginId, password, deviceKey: readSecret("deviceKey") } });
+  }
+
+  const submit = (): void => void handleSubmit(send)();
+  return (
+    <StepScreen
+      question={t("signInTitle")}
+      why={t("signInWhy")}
+      footer={<Button label={t("signIn")} needsServer busy={request.isPending} onPress={submit} />}
+    >
+      <FormField
+        control={control}
+        name="loginId"
+        label={t("loginId")}
+        rule={(typed) => (typed.trim() ? null : t("loginIdMissing"))}
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <FormField
+        control={control}
+        name="password"
+        label={t("password")}
+        rule={(typed) => (typed ? null : t("passwordMissing"))}
+        secureTextEntry
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      {request.error && <Banner kind="warning" text={errorText(request.error)} />}
+      <Button kind="quiet" compact label={t("signUp")} onPress={() => switchTo("/sign-up")} />
+      <SampleMembers onPick={send} />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { getMe, type signIn } from "@kotsubu/core/api/auth";
+import type { Reply } from "@kotsubu/core/api/endpoint";
+import { router, useLocalSearchParams } from "expo-router";
+import { queryClient, queryKeyOf } from "@/lib/api/cache";
+import { call } from "@/lib/api/call";
+import { goBack } from "@/lib/components/goBack";
+import { beginSession } from "./token";
+import { writeSecret } from "./vault";
+
+interface Entry {
+  /** Where the visitor was heading when asked for a login. */
+  next: "apply" | "link" | undefined;
+  enter: (reply: Reply<typeof signIn>) => Promise<void>;
+  switchTo: (path: "/sign-in" | "/sign-up") => void;
+}
+
+/** What sign-in and sign-up share: starting the session, then going on or back. */
+export function useEntry(): Entry {
+  const asked = useLocalSearchParams().next;
+  const next = asked === "apply" || asked === "link" ? asked : undefined;
+  return {
+    next,
+    switchTo: (pathname) => router.replace({ pathname, params: next && { next } }),
+    enter: async ({ token, deviceKey }) => {
+      writeSecret("deviceKey", deviceKey);
+      beginSession(token);
+      const member = await queryClient
+        .fetchQuery({ queryKey: queryKeyOf(getMe, {}), queryFn: () => call(getMe) })
+        .catch(() => undefined);
+      if (next && member?.link?.status !== "active") router.replace(`/${next}`);
+      else goBack();
+    },
+  };
+}
