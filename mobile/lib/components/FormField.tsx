@@ -25,7 +25,7 @@ export function FormField<Values extends FieldValues, Output>({
   } = useController({
     control,
     name,
-    rules: rule && { validate: (typed, values) => rule(typed, values) ?? true },
+    rules: rule && { validate: (typed, values) => rule(typed, values as Values) ?? true },
   });
   const message = fieldState.error?.message;
   return (

@@ -6,7 +6,7 @@ import { Section } from "@/lib/components/Section";
 import { Segments } from "@/lib/components/Segments";
 import { SwitchRow } from "@/lib/components/SwitchRow";
 import { Text } from "@/lib/components/Text";
-import { setPreferences, usePreferences } from "@/lib/storage/preferences";
+import { type Preferences, setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { space } from "@/lib/theme";
 import { useSettingsStrings } from "./strings";
 
@@ -29,7 +29,7 @@ export function DisplaySection(): ReactNode {
   const chosen = usePreferences();
   return (
     <Section title={t("display")}>
-      <Setting
+      <Setting<Preferences["language"]>
         label={t("language")}
         options={[
           { value: "system", label: t("system") },
