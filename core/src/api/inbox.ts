@@ -2,11 +2,13 @@ import { z } from "zod";
 import { Done, InstantSchema, pageOf, PageQuery } from "./common";
 import { CommunityNoticeSchema } from "./community-notices";
 import { endpoint } from "./endpoint";
+import { AlertNoticeSchema } from "./favourites";
 import { MoneyNoticeSchema } from "./money-notices";
 
 export const NoticeSchema = z.discriminatedUnion("kind", [
   MoneyNoticeSchema,
   CommunityNoticeSchema,
+  AlertNoticeSchema,
   // Each feature lists its notices here.
 ]);
 export type Notice = z.infer<typeof NoticeSchema>;

@@ -23,8 +23,10 @@ const FundSummarySchema = z.object({
   riskLevel: z.int().nullable().describe("1 to 5; null with too short a history"),
   trustFeePct: z.number().nullable().describe("A year, with tax"),
   trustFeeYenPer10000: z.int().nullable().describe("Yen a year on ¥10,000"),
-  return1yPct: z.number().nullable().describe("The NAV's change over a year"),
+  return1yPct: z.number().nullable().describe("Over a year, with distributions reinvested"),
 });
+
+export type FundSummary = z.infer<typeof FundSummarySchema>;
 
 export const InstrumentSchema = PriceNowSchema.extend({
   code: CodeSchema,

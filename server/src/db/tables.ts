@@ -1,3 +1,4 @@
+import type { AlertTables } from "../alerts/tables";
 import type { MemberTables } from "../auth/tables";
 import type { ClockTables } from "../cycle/clock";
 import type { InboxTables } from "../inbox/tables";
@@ -6,4 +7,10 @@ import type { LimitTables } from "../limits/strict";
 import type { MarketTables } from "../market/tables";
 
 /** Names are camelCase here and snake_case in SQL. Instants are `bigint` milliseconds; days are `date`. */
-export type Tables = MemberTables & InboxTables & ClockTables & KeyTables & LimitTables & MarketTables;
+export type Tables = MemberTables &
+  InboxTables &
+  ClockTables &
+  KeyTables &
+  LimitTables &
+  MarketTables &
+  AlertTables;

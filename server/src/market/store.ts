@@ -1,12 +1,13 @@
 import { Calendar } from "@kotsubu/core/calendar/business";
 import { dayOf, type Day } from "@kotsubu/core/calendar/day";
 import type { Listing } from "@kotsubu/core/market/listing";
+import { Refusal } from "@kotsubu/core/refusal";
 import { LRUCache } from "lru-cache";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 import type { InstrumentRow } from "./tables";
 
-type History = Pick<Listing, "days" | "closes" | "actions"> & { code: string; historyVersion: number };
+export type History = Pick<Listing, "days" | "closes" | "actions"> & { code: string; historyVersion: number };
 
 const MAX_CACHED_CLOSES = 2_000_000;
 
@@ -77,16 +78,21 @@ export class MarketStore {
     }
     return listings;
   }
+
+  async listing(db: Db, code: string): Promise<Listing<InstrumentRow>> {
+    const listing = (await this.listings(db, [code])).get(code);
+    if (!listing) throw new Refusal("unknown_instrument", { code });
+    return listing;
+  }
 }
 
-function listingOf(
+export function listingOf(
   terms: InstrumentRow,
   { days, closes, actions, historyVersion }: History,
 ): Listing<InstrumentRow> {
   const { tick } = terms;
   // Only a day's first tick raises the history's version; later ones just move that day's close.
-  const tickIsNewer =
-    tick !== null && terms.version > historyVersion && terms.historyVersion === historyVersion;
+  const tickIsNewer = tick !== null && terms.tickVersion > historyVersion;
   const index = tickIsNewer ? days.lastIndexOf(dayOf(tick.at)) : -1;
   return { terms, days, closes: index < 0 ? closes : closes.with(index, tick!.price), tick, actions };
 }

@@ -1,4 +1,5 @@
 import type { Day, Instant } from "@kotsubu/core/calendar/day";
+import type { FundAssetKind, FundRegion } from "@kotsubu/core/market/categories";
 import type { AssetClass, CorporateAction, Tick } from "@kotsubu/core/market/listing";
 import type { ColumnType, Generated, Selectable } from "kysely";
 
@@ -19,7 +20,22 @@ export interface MarketTables {
     closedDays: Json<Day[]>;
     retentionPct: Generated<number>;
     prospectusVersion: Generated<number>;
+    nameEn: string | null;
+    aliases: Generated<string[]>;
+    description: string | null;
+    descriptionEn: string | null;
+    /** Higher for better-known companies. It orders those that no member has picked yet. */
+    prominence: Generated<number>;
+    practice: Generated<boolean>;
+    trustFeePct: number | null;
+    region: FundRegion | null;
+    assetKind: FundAssetKind | null;
+    riskLevel: number | null;
+    prospectus: string | null;
+    prospectusEn: string | null;
     tick: Json<Tick | null>;
+    /** The market's version at its last tick. */
+    tickVersion: Generated<number>;
     /** The market's version when this row last changed. */
     version: number;
     /** The market's version when its daily prices or corporate actions last changed. */

@@ -1,0 +1,40 @@
+import type { PriceNow } from "../api/market";
+import { addDays, dayOf, isoOf, type Instant } from "../calendar/day";
+import { DECIMAL_SCALE, scaled } from "../money/exact";
+import type { Listing } from "./listing";
+import { dividedBySplit, indexOnOrBefore, latestPrice, splitFactorBetween, type KnownPrice } from "./prices";
+
+const NO_PRICE: PriceNow = {
+  lastPrice: null,
+  prevClose: null,
+  change: null,
+  changePct: null,
+  updatedAt: null,
+};
+
+function closeBefore(listing: Listing, latest: KnownPrice): number | null {
+  const { tick } = listing;
+  const given = tick !== null && dayOf(tick.at) === latest.day ? tick.prevClose : null;
+  const index = indexOnOrBefore(listing.days, addDays(latest.day, -1));
+  if (index < 0) return given === null ? null : dividedBySplit(given, latest.splitFactor);
+  const factorSince = splitFactorBetween(listing, listing.days[index]!, latest.day);
+  // Feeds differ on whether they divide their previous close by a split, so across one ours is used.
+  const close = given !== null && factorSince === 1 ? given : listing.closes[index]!;
+  return dividedBySplit(close, factorSince * latest.splitFactor);
+}
+
+export function percentChange(from: number, to: number): number {
+  return ((scaled(to) - scaled(from)) * 100) / scaled(from);
+}
+
+/** The price and the day's change that every route, socket message and alert shows at `now`. */
+export function priceNow(listing: Listing, now: Instant): PriceNow {
+  const latest = latestPrice(listing, now);
+  if (latest === null) return NO_PRICE;
+  const { price: lastPrice } = latest;
+  const updatedAt = isoOf(latest.at);
+  const prevClose = closeBefore(listing, latest);
+  if (!prevClose) return { ...NO_PRICE, lastPrice, updatedAt };
+  const change = (scaled(lastPrice) - scaled(prevClose)) / DECIMAL_SCALE;
+  return { lastPrice, prevClose, change, changePct: percentChange(prevClose, lastPrice), updatedAt };
+}

@@ -1,0 +1,34 @@
+import type { ChartRange } from "../api/common";
+import { addDays, addMonths, dayOf, type Day, type Instant } from "../calendar/day";
+import type { Listing } from "./listing";
+import { dividedBySplit, indexOnOrBefore, lastKnownIndex, latestPrice, splitFactorBetween } from "./prices";
+
+export type DailyRange = Exclude<ChartRange, "1D">;
+
+export interface Series {
+  days: Day[];
+  prices: number[];
+}
+
+const MONTHS_IN_RANGE: Record<DailyRange, number> = { "1M": 1, "3M": 3, "1Y": 12, "5Y": 60 };
+
+export function firstDayOfRange(range: DailyRange, today: Day): Day {
+  return addMonths(today, -MONTHS_IN_RANGE[range]);
+}
+
+/** Split-adjusted prices from `from` on. It always ends on the latest price, even one older than `from`. */
+export function seriesSince(listing: Listing, from: Day, now: Instant): Series {
+  const latest = latestPrice(listing, now);
+  if (latest === null) return { days: [], prices: [] };
+  const today = dayOf(now);
+  const start = indexOnOrBefore(listing.days, addDays(from, -1)) + 1;
+  const days = listing.days.slice(start, lastKnownIndex(listing, now) + 1);
+  const prices = days.map((day, offset) =>
+    dividedBySplit(listing.closes[start + offset]!, splitFactorBetween(listing, day, today)),
+  );
+  if (days.at(-1) !== latest.day) {
+    days.push(latest.day);
+    prices.push(latest.price);
+  }
+  return { days, prices };
+}
