@@ -1,7 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import { authRoutes } from "./auth/routes";
 import { inboxRoutes } from "./inbox/routes";
-import { marketFeature } from "./market/feature";
 import { serviceRoutes } from "./service/routes";
 
 /** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
@@ -9,5 +8,4 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   serviceRoutes,
   authRoutes,
   inboxRoutes,
-  marketFeature,
 ];
