@@ -55,6 +55,7 @@ export function appOn(page: Page, url: string) {
         .filter({ visible: true })
         .and(page.locator(":not([aria-hidden=true] *)")),
     button: (name: string | RegExp) => page.getByRole("button", { name, exact: true }),
+    dialogButton: (name: string) => page.getByRole("dialog").getByRole("button", { name, exact: true }),
     field: (name: string | RegExp) => page.getByRole("textbox", { name, exact: true }),
     tab: (name: string) => page.getByRole("tab", { name, exact: true }),
     settle: () => settle(page),

@@ -1,0 +1,34 @@
+// Stand-ins for the parts of a phone that Node lacks. The network and the server are real.
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+
+Object.assign(globalThis, globalThis.network);
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-nitro-modules", () => ({}));
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("expo-crypto", () => ({ getRandomBytes: (count) => Uint8Array.from(require("node:crypto").randomBytes(count)) }));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItem: (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+
+// Our own Sheet still decides when the content is on screen.
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(73),
+  };
+});
