@@ -3,7 +3,11 @@ import { expect, test } from "./support/test";
 
 const isAssets = (address: URL) => address.pathname === "/assets";
 
-test("acceptance 10: offline, Assets shows cached values with their time, and Buy says so, also after a restart", async ({ server, app, page }) => {
+test("acceptance 10: offline, Assets shows cached values with their time, and Buy says so, also after a restart", async ({
+  server,
+  app,
+  page,
+}) => {
   const member = await server.newMember({ cashYen: 12_345 });
   await app.open("/assets", { as: member });
   await app.saved("/assets");
@@ -30,7 +34,9 @@ test("a slow call shows a skeleton, then times out with a retry", async ({ serve
   await page.route(isAssets, () => {});
   await app.open("/assets", { as: member });
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-  await expect(app.text("The server took too long to answer; please try again")).toBeVisible({ timeout: 40_000 });
+  await expect(app.text("The server took too long to answer; please try again")).toBeVisible({
+    timeout: 40_000,
+  });
   await app.checkScreen("timed-out");
 
   await page.unroute(isAssets);
@@ -38,7 +44,11 @@ test("a slow call shows a skeleton, then times out with a retry", async ({ serve
   await expect(app.text("¥12,345").first()).toBeVisible();
 });
 
-test("a dropped socket comes back, and the screen catches up on what it missed", async ({ server, app, page }) => {
+test("a dropped socket comes back, and the screen catches up on what it missed", async ({
+  server,
+  app,
+  page,
+}) => {
   const member = await server.newMember({ cashYen: 12_345 });
   const sockets = [];
   let muted = false;

@@ -2,7 +2,11 @@ import { expect, expectNothingCutOff, test } from "./support/test";
 
 const HANA = { loginId: "hana", password: "small grains add up", displayName: "Hana" };
 
-test("language, theme and colours apply at once and last through a restart", async ({ server, app, page }) => {
+test("language, theme and colours apply at once and last through a restart", async ({
+  server,
+  app,
+  page,
+}) => {
   await app.open("/settings", { as: await server.visitor.post("/auth/sign-up", HANA) });
   await expect(app.text("Hana")).toBeVisible();
   await app.checkScreen("settings");
@@ -59,8 +63,14 @@ test("changing the password needs the current one", async ({ server, app }) => {
   expect((await signIn(HANA.password)).status).toBe(401);
 });
 
-for (const [action, otherDevice] of [["Sign out", 200], ["Sign out everywhere", 401]] as const) {
-  test(`"${action}" revokes this token, and leaves another device with ${otherDevice}`, async ({ server, app }) => {
+for (const [action, otherDevice] of [
+  ["Sign out", 200],
+  ["Sign out everywhere", 401],
+] as const) {
+  test(`"${action}" revokes this token, and leaves another device with ${otherDevice}`, async ({
+    server,
+    app,
+  }) => {
     const here = await server.visitor.post("/auth/sign-up", HANA);
     const there = await server.visitor.post("/auth/sign-in", { loginId: "hana", password: HANA.password });
     const statusOf = async ({ token }) => (await server.as(token).send("GET", "/me")).status;
@@ -101,5 +111,7 @@ test("deleting the account needs the password", async ({ server, app }) => {
   await app.field("Password").fill(HANA.password);
   await app.button("Delete for good").click();
   await expect(app.button("Look around first")).toBeVisible();
-  expect((await server.visitor.send("POST", "/auth/sign-in", { loginId: "hana", password: HANA.password })).status).toBe(401);
+  expect(
+    (await server.visitor.send("POST", "/auth/sign-in", { loginId: "hana", password: HANA.password })).status,
+  ).toBe(401);
 });

@@ -19,7 +19,11 @@ test("a first launch shows Welcome, and a visitor may look around", async ({ app
   await expect(page).not.toHaveURL(/welcome/);
 });
 
-test("sign-up says what is wrong beside each field, then goes on to the application", async ({ server, app, page }) => {
+test("sign-up says what is wrong beside each field, then goes on to the application", async ({
+  server,
+  app,
+  page,
+}) => {
   await server.visitor.post("/auth/sign-up", HANA);
   await app.open("/");
   await app.button("Open account").click();
@@ -40,7 +44,11 @@ test("sign-up says what is wrong beside each field, then goes on to the applicat
   await expect(page).toHaveURL(/\/apply$/);
 });
 
-test("a wrong password stays on the form, and the right one lasts through a restart", async ({ server, app, page }) => {
+test("a wrong password stays on the form, and the right one lasts through a restart", async ({
+  server,
+  app,
+  page,
+}) => {
   await server.visitor.post("/auth/sign-up", HANA);
   await app.open("/");
   await app.button("Sign in").click();

@@ -16,7 +16,9 @@ function projectFor(platform) {
       "^@/(.*)$": "<rootDir>/$1",
       "^axios$": join(require.resolve("axios/package.json"), "../dist/node/axios.cjs"),
     },
-    transformIgnorePatterns: ["/node_modules/(?!(@?react-native|@?expo|jest-expo|standard-navigation|@shopify|uuid|d3-|figma-squircle))"],
+    transformIgnorePatterns: [
+      "/node_modules/(?!(@?react-native|@?expo|jest-expo|standard-navigation|@shopify|uuid|d3-|figma-squircle))",
+    ],
   };
 }
 

@@ -11,13 +11,18 @@ const allOf = (text, pattern) => [...text.matchAll(pattern)].map((match) => matc
 
 beforeAll(() => {
   copy = mkdtempSync(join(tmpdir(), "kotsubu-prebuild-"));
-  for (const name of ["app.config.ts", "package.json", "assets"]) cpSync(join(MOBILE, name), join(copy, name), { recursive: true });
+  for (const name of ["app.config.ts", "package.json", "assets"])
+    cpSync(join(MOBILE, name), join(copy, name), { recursive: true });
   symlinkSync(join(MOBILE, "../node_modules"), join(copy, "node_modules"));
-  execFileSync(process.execPath, [join(copy, "node_modules/expo/bin/cli"), "prebuild", "--no-install", "--platform", Platform.OS], {
-    cwd: copy,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: "pipe",
-  });
+  execFileSync(
+    process.execPath,
+    [join(copy, "node_modules/expo/bin/cli"), "prebuild", "--no-install", "--platform", Platform.OS],
+    {
+      cwd: copy,
+      env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      stdio: "pipe",
+    },
+  );
 });
 
 afterAll(() => rmSync(copy, { recursive: true }));
@@ -26,7 +31,10 @@ if (Platform.OS === "android") {
   test("the Android project asks for little, and allows neither backup nor plain HTTP", () => {
     const manifest = read("android/app/src/main/AndroidManifest.xml");
     // The camera and notification permissions come from their libraries' manifests.
-    expect(allOf(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g)).toEqual(["INTERNET", "VIBRATE"]);
+    expect(allOf(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g)).toEqual([
+      "INTERNET",
+      "VIBRATE",
+    ]);
     expect(allOf(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"[^>]*"remove"/g)).toEqual(
       expect.arrayContaining(["READ_EXTERNAL_STORAGE", "RECORD_AUDIO", "WRITE_EXTERNAL_STORAGE"]),
     );
@@ -36,7 +44,9 @@ if (Platform.OS === "android") {
 
   test("the Android project has our identifier and the four font files", () => {
     expect(read("android/app/build.gradle")).toContain("applicationId 'app.kotsubu'");
-    expect(readdirSync(join(copy, "android/app/src/main/res/font")).filter((name) => name.endsWith(".ttf"))).toHaveLength(4);
+    expect(
+      readdirSync(join(copy, "android/app/src/main/res/font")).filter((name) => name.endsWith(".ttf")),
+    ).toHaveLength(4);
   });
 } else {
   test("the iOS project asks only for the camera and photos, and allows no plain HTTP to the internet", () => {
@@ -47,7 +57,9 @@ if (Platform.OS === "android") {
   });
 
   test("the iOS project has our identifier and the four font files", () => {
-    expect(read("ios/Kotsubu.xcodeproj/project.pbxproj")).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?app\.kotsubu/);
+    expect(read("ios/Kotsubu.xcodeproj/project.pbxproj")).toMatch(
+      /PRODUCT_BUNDLE_IDENTIFIER = "?app\.kotsubu/,
+    );
     expect(allOf(read("ios/Kotsubu/Info.plist"), /<string>(\w+)\.ttf</g)).toHaveLength(4);
   });
 }

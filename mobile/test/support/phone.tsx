@@ -7,8 +7,12 @@ configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-nitro-modules", () => ({}));
-jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
-jest.mock("expo-crypto", () => ({ getRandomBytes: (count) => Uint8Array.from(require("node:crypto").randomBytes(count)) }));
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: (count) => Uint8Array.from(require("node:crypto").randomBytes(count)),
+}));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
 jest.mock("expo-secure-store", () => {

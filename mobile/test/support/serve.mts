@@ -3,5 +3,9 @@ import { startTestServer } from "../../../server/test/support/server";
 
 const server = await startTestServer();
 process.once("disconnect", () => void server.stop());
-await server.addInstrument("WORLD", { name: "World Index", tsumitate: true }, { "2027-01-06": 30_500, "2027-01-07": 30_834 });
+await server.addInstrument(
+  "WORLD",
+  { name: "World Index", tsumitate: true },
+  { "2027-01-06": 30_500, "2027-01-07": 30_834 },
+);
 process.send(server.url);
