@@ -16,6 +16,7 @@ export const OrderSchema = z.object({
   userId: z.uuid(),
   code: CodeSchema,
   name: z.string(),
+  nameEn: z.string().nullable(),
   class: AssetClassSchema,
   side: SideSchema,
   origin: z.enum(["order", "plan", "reinvestment"]),
@@ -67,6 +68,7 @@ export type FeeSchedule = z.infer<typeof FeeScheduleSchema>;
 const TicketSchema = z.object({
   code: CodeSchema,
   name: z.string(),
+  nameEn: z.string().nullable(),
   class: AssetClassSchema,
   unitSize: z.int(),
   lastPrice: z.number().nullable(),

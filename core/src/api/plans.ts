@@ -52,6 +52,7 @@ export const PlanSchema = z.object({
   userId: z.uuid(),
   fundCode: CodeSchema,
   fundName: z.string(),
+  fundNameEn: z.string().nullable(),
   account: TaxAccountSchema,
   frame: FrameSchema,
   amountYen: z.int().describe("With the step-ups so far"),

@@ -7,6 +7,7 @@ export type AssetClass = (typeof ASSET_CLASSES)[number];
 export interface Terms {
   code: string;
   name: string;
+  nameEn?: string | null;
   class: AssetClass;
   unitSize: number;
   priceLag: number;
@@ -39,4 +40,11 @@ export interface Listing<Facts extends Terms = Terms> {
   closes: number[];
   tick: Tick | null;
   actions: CorporateAction[];
+}
+
+export function namesOf({ name, nameEn = null }: Pick<Terms, "name" | "nameEn">): {
+  name: string;
+  nameEn: string | null;
+} {
+  return { name, nameEn };
 }

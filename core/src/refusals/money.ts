@@ -23,6 +23,7 @@ export const MONEY_REFUSALS = {
   plan_date_too_late: [422, "Choose a date within five years"],
   plan_day_invalid: [422, "Choose a day of the month from 1 to 31, or a weekday from Monday to Friday"],
   plan_bonus_invalid: [422, "Choose one or two bonus months and an amount of 100 yen or more"],
+  plan_step_up_invalid: [422, "A yearly step-up is a whole number from 0 to 1,000,000 yen"],
   plan_limit: [422, "You can have up to 100 plans at a time"],
   plan_cancelled: [422, "This plan was cancelled; start a new one instead"],
   plan_not_active: [422, "This plan is paused; resume it first"],
