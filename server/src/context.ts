@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { MarketClock } from "./cycle/clock";
 import type { Db } from "./db/database";
 import type { EventBus } from "./events/bus";
+import type { Dealing } from "./firm/dealing";
 import type { Keys } from "./keys/keys";
 import type { MarketStore } from "./market/store";
 import type { Settings } from "./settings";
@@ -10,6 +11,7 @@ import type { Settings } from "./settings";
 export interface Context {
   db: Db;
   clock: MarketClock;
+  dealing: Dealing;
   events: EventBus;
   keys: Keys;
   market: MarketStore;

@@ -1,4 +1,12 @@
 import type { FastifyInstance } from "fastify";
+import { cashRoutes } from "./assets/cash-routes";
+import { dividendRoutes } from "./assets/dividend-routes";
+import { assetRoutes } from "./assets/routes";
+import { keepCycleRunning } from "./cycle/run";
+import { orderRoutes } from "./orders/routes";
+import { planHistoryRoutes } from "./plans/history-routes";
+import { planRoutes } from "./plans/routes";
+import { practiceControlRoutes } from "./practice/control-routes";
 import { authRoutes } from "./auth/routes";
 import { inboxRoutes } from "./inbox/routes";
 import { serviceRoutes } from "./service/routes";
@@ -6,6 +14,14 @@ import { serviceRoutes } from "./service/routes";
 /** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
 export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   serviceRoutes,
+  orderRoutes,
+  planRoutes,
+  planHistoryRoutes,
+  assetRoutes,
+  dividendRoutes,
+  cashRoutes,
+  practiceControlRoutes,
+  keepCycleRunning,
   authRoutes,
   inboxRoutes,
 ];

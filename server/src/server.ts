@@ -10,6 +10,7 @@ import { createApp } from "./http/app";
 import { serveWebApp } from "./http/web-app";
 import { openKeys } from "./keys/keys";
 import { MarketStore } from "./market/store";
+import { PRACTICE_DEALING } from "./practice/dealing";
 import type { Settings } from "./settings";
 import { socketRoutes } from "./sockets/routes";
 
@@ -28,6 +29,7 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
     app.decorate("context", {
       db,
       clock,
+      dealing: PRACTICE_DEALING,
       events,
       keys,
       market: new MarketStore(),

@@ -3,11 +3,13 @@ import type { MemberTables } from "../auth/tables";
 import type { ClockTables } from "../cycle/clock";
 import type { InboxTables } from "../inbox/tables";
 import type { KeyTables } from "../keys/keys";
+import type { MoneyTables } from "../ledger/tables";
 import type { LimitTables } from "../limits/strict";
 import type { MarketTables } from "../market/tables";
 
 /** Names are camelCase here and snake_case in SQL. Instants are `bigint` milliseconds; days are `date`. */
 export type Tables = MemberTables &
+  MoneyTables &
   InboxTables &
   ClockTables &
   KeyTables &

@@ -1,0 +1,91 @@
+import { setTimeout } from "node:timers/promises";
+import { advance, scheduleVisit } from "@kotsubu/core/book/advance";
+import { HOUR_MS, type Instant } from "@kotsubu/core/calendar/day";
+import type { Context } from "../context";
+import type { Db } from "../db/database";
+import { runPrepared } from "../db/prepared";
+import { announce } from "../ledger/change";
+import { loadBooks, type LoadedBook } from "../ledger/load";
+import { saveBooks } from "../ledger/save";
+
+// Small enough that requests get their turn between batches.
+const BATCH_ACCOUNTS = 250;
+// After long downtime each account has many days to write, so a batch ends early.
+const BATCH_SNAPSHOTS = 5_000;
+const POSTGRES_WORKERS = 4;
+const OTHER_SERVER_WAIT_MS = 20;
+const FAULTY_RETRY_MS = HOUR_MS;
+
+const DUE_SQL = "select id from accounts where due_at <= $1 order by due_at, id";
+const CLAIM_SQL = `${DUE_SQL} limit ${BATCH_ACCOUNTS} for update skip locked`;
+const CLAIM_ONE_SQL = "select id from accounts where due_at <= $1 and id = $2 for update skip locked";
+
+async function visit(context: Context, trx: Db, ids: number[], now: Instant): Promise<LoadedBook[]> {
+  if (ids.length === 0) return [];
+  const { loaded, market } = await loadBooks(context, trx, ids, now, { whole: true });
+  const visited: LoadedBook[] = [];
+  let snapshotCount = 0;
+  for (const held of loaded) {
+    advance(held.book, market, now);
+    scheduleVisit(held.book, market);
+    visited.push(held);
+    snapshotCount += held.book.snapshots.length;
+    if (snapshotCount > BATCH_SNAPSHOTS) break;
+  }
+  await saveBooks(trx, visited);
+  return visited;
+}
+
+/** A fault in one account's data or steps, as against the database being away or out of room. */
+function isOwnFault(error: unknown): boolean {
+  const { code } = error as { code?: string };
+  return (
+    error instanceof TypeError || error instanceof RangeError || /^2[23]|^unknown_instrument/.test(code ?? "")
+  );
+}
+
+/** Gives the number of accounts claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
+async function runBatch(context: Context, now: Instant, onlyId?: number): Promise<number> {
+  const { db, log } = context;
+  let ids: number[] = [];
+  try {
+    const visited = await db.transaction().execute(async (trx) => {
+      const claimed = await (onlyId === undefined
+        ? runPrepared<{ id: number }>(trx, CLAIM_SQL, [now])
+        : runPrepared<{ id: number }>(trx, CLAIM_ONE_SQL, [now, onlyId]));
+      ids = claimed.map(({ id }) => id);
+      return visit(context, trx, ids, now);
+    });
+    await announce(context, visited);
+  } catch (error) {
+    if (!isOwnFault(error) || ids.length === 0) throw error;
+    if (onlyId === undefined) {
+      for (const id of ids) await runBatch(context, now, id);
+    } else {
+      log.error(
+        { err: error, accountId: onlyId },
+        "An account's steps failed; the others go on, and it is tried again in an hour",
+      );
+      await db
+        .updateTable("accounts")
+        .set({ dueAt: now + FAULTY_RETRY_MS })
+        .where("id", "=", onlyId)
+        .execute();
+    }
+  }
+  return ids.length;
+}
+
+/** Returns once no account is due, whichever servers did the work, or as soon as `signal` asks. */
+export async function runDueAccounts(context: Context, now: Instant, signal?: AbortSignal): Promise<void> {
+  const workerCount = context.settings.DATABASE_URL ? POSTGRES_WORKERS : 1;
+  async function work(): Promise<void> {
+    while (!signal?.aborted && (await runBatch(context, now)) > 0);
+  }
+  for (let round = 0; !signal?.aborted; round++) {
+    if ((await runPrepared(context.db, `${DUE_SQL} limit 1`, [now])).length === 0) return;
+    if (round > 0) await setTimeout(OTHER_SERVER_WAIT_MS);
+    const outcomes = await Promise.allSettled(Array.from({ length: workerCount }, work));
+    for (const outcome of outcomes) if (outcome.status === "rejected") throw outcome.reason;
+  }
+}

@@ -1,0 +1,4 @@
+import type { Context } from "../context";
+
+/** Work that falls due with time, apart from the accounts' own. Each can be repeated, and run by several servers at once. */
+export const CYCLE_STEPS: ((context: Context) => Promise<void>)[] = [];

@@ -1,0 +1,44 @@
+import type { Day, Instant } from "@kotsubu/core/calendar/day";
+import { sql, type RawBuilder } from "kysely";
+import type { Db } from "../db/database";
+
+/** Those of these days whose price has filled an order, oldest first. */
+export async function daysUsedByOrders(db: Db, code: string, days: Day[]): Promise<Day[]> {
+  if (days.length === 0) return [];
+  const { rows } = await sql<{ day: Day }>`
+    select distinct pricing_date as day from orders
+    where code = ${code} and state = 'executed' and pricing_date = any(${days}::date[]) order by day`.execute(
+    db,
+  );
+  return rows.map(({ day }) => day);
+}
+
+/** Whether someone who had this before `day` has traded it since, so that an action on that day comes too late. */
+export async function tradedAcross(db: Db, code: string, day: Day): Promise<boolean> {
+  const holding = await db
+    .selectFrom("holdings")
+    .select("accountId")
+    .where("code", "=", code)
+    .where("firstDay", "<", day)
+    .where("actionsThrough", ">=", day)
+    .limit(1)
+    .executeTakeFirst();
+  return holding !== undefined;
+}
+
+// Raising the version fails any write that was decided on the old prices. Locking in order keeps two wakes from deadlocking.
+async function wake(db: Db, which: RawBuilder<unknown>, now: Instant): Promise<void> {
+  await sql`
+    update accounts set due_at = least(due_at, ${now}), version = version + 1
+    where id in (select id from accounts where ${which} order by id for update)`.execute(db);
+}
+
+/** Call after new prices are committed. */
+export function wakeWaitingAccounts(db: Db, codes: string[], now: Instant): Promise<void> {
+  return wake(db, sql`waiting_for is not null and waiting_for ?| ${codes}::text[]`, now);
+}
+
+/** Call after a corporate action is committed. */
+export function wakeHolders(db: Db, code: string, now: Instant): Promise<void> {
+  return wake(db, sql`id in (select account_id from holdings where code = ${code} and units > 0)`, now);
+}
