@@ -1,0 +1,40 @@
+import { Calendar } from "@kotsubu/core/calendar/business";
+import { expect, test as base } from "vitest";
+import { verifyLedger } from "../../src/ledger/verify";
+import { withRequestId } from "../support/client";
+import { startTestServer, type TestServer } from "../support/server";
+
+export const jst = (time: string) => `${time.replace(" ", "T")}:00+09:00`;
+
+/** Gives `start(now)`, a server of the test's own. Every test ends with the ledger verified. */
+export const test = base.extend<{ start: (now: string) => Promise<TestServer> }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
+  start: async ({}, provide) => {
+    let server: TestServer | undefined;
+    await provide(async (now) => (server = await startTestServer({ now: jst(now) })));
+    const { problems } = await verifyLedger(server.context.db).finally(server.stop);
+    expect(problems).toEqual([]);
+  },
+});
+
+/** The same price on each business day of a span. */
+export function flatPrices(from: string, to: string, price: number) {
+  const calendar = new Calendar();
+  const prices = {};
+  for (let day = calendar.onOrAfter(from); day <= to; day = calendar.shift(day, 1)) prices[day] = price;
+  return prices;
+}
+
+export const buying = (code, size, account = "taxable") =>
+  withRequestId({ code, side: "buy", account, acceptProspectus: true, ...size });
+export const selling = (code, size, account = "taxable") =>
+  withRequestId({ code, side: "sell", account, ...size });
+export const planning = (choices = {}) =>
+  withRequestId({
+    fundCode: "FUND",
+    amountYen: 100,
+    frequency: "daily",
+    account: "nisa",
+    acceptProspectus: true,
+    ...choices,
+  });
