@@ -3,6 +3,7 @@ import { cashRoutes } from "./assets/cash-routes";
 import { dividendRoutes } from "./assets/dividend-routes";
 import { assetRoutes } from "./assets/routes";
 import { keepCycleRunning } from "./cycle/run";
+import { marketFeature } from "./market/feature";
 import { orderRoutes } from "./orders/routes";
 import { planHistoryRoutes } from "./plans/history-routes";
 import { planRoutes } from "./plans/routes";
@@ -14,6 +15,7 @@ import { serviceRoutes } from "./service/routes";
 /** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
 export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   serviceRoutes,
+  marketFeature,
   orderRoutes,
   planRoutes,
   planHistoryRoutes,
