@@ -7,6 +7,7 @@ import { EventBus } from "./events/bus";
 import { FEATURES } from "./features";
 import { guardRoutes } from "./http/access";
 import { createApp } from "./http/app";
+import { serveOpenApi } from "./http/openapi";
 import { serveWebApp } from "./http/web-app";
 import { openKeys } from "./keys/keys";
 import { MarketStore } from "./market/store";
@@ -40,7 +41,7 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
     // Hooks on closing run last to first.
     app.addHook("onClose", () => database.close());
     guardRoutes(app);
-    for (const part of [socketRoutes, serveWebApp, housekeeping, ...FEATURES]) await part(app);
+    for (const part of [serveOpenApi, socketRoutes, serveWebApp, housekeeping, ...FEATURES]) await part(app);
     return app;
   } catch (error) {
     await database.close();

@@ -6,7 +6,7 @@ export const getHealth = endpoint({
   method: "GET",
   path: "/health",
   access: "anyone",
-  summary: "Answers once the server is ready",
+  summary: "Answers 200 while the server is ready and reaches its database",
   response: Done,
 });
 
@@ -21,4 +21,20 @@ export const getService = endpoint({
     demo: z.boolean(),
     contact: z.string().nullable(),
   }),
+});
+
+export const getOpenApi = endpoint({
+  method: "GET",
+  path: "/openapi.json",
+  access: "anyone",
+  summary: "This description of the API",
+  response: z.record(z.string(), z.unknown()),
+});
+
+export const getMetrics = endpoint({
+  method: "GET",
+  path: "/operator/metrics",
+  access: "operator",
+  summary: "Figures for monitoring, in Prometheus's text format",
+  response: z.string(),
 });

@@ -1,12 +1,12 @@
 import { Command } from "commander";
-import { description, version } from "../../../package.json";
+import manifest from "../../../package.json" with { type: "json" };
 
 /** Each file's default export is its command. Only the one asked for is loaded, so small commands start fast. */
 const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   serve: () => import("./serve"),
 };
 
-const program = new Command("kotsubu").description(description).version(version);
+const program = new Command("kotsubu").description(manifest.description).version(manifest.version);
 const asked = Object.entries(COMMANDS).filter(([name]) => name === process.argv[2]);
 
 try {

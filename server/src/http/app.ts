@@ -49,6 +49,11 @@ export function createApp(settings: Settings): FastifyInstance {
     reply.raw.setHeader("cache-control", "no-store");
     setSafetyHeaders(request.raw, reply.raw, () => done());
   });
+  // A connection that was busy when shutdown began would otherwise be kept alive, and hold it up.
+  app.addHook("preClose", async () => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once("close", () => clearInterval(sweep));
+  });
   checkInput(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

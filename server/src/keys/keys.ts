@@ -9,7 +9,7 @@ export interface KeyTables {
 
 /** The server's secrets, all derived from one key that is never stored in the database. */
 export class Keys {
-  constructor(private readonly serverKey: string) {
+  constructor(readonly serverKey: string) {
     if (!/^[0-9a-f]{64}$/i.test(serverKey))
       throw new Error("The server's key must be 64 hexadecimal digits.");
   }
@@ -28,24 +28,30 @@ export function givenKey(settings: Settings): string | undefined {
   return settings.SERVER_KEY ?? readKeyFile(settings.DATA_DIR);
 }
 
-/** A new database gets a key. From then on it opens only with that key, or what it sealed would be unreadable. */
-export async function openKeys(db: Db, settings: Settings): Promise<Keys> {
-  const recorded = (): Promise<KeyTables["serverKey"] | undefined> =>
-    db.selectFrom("serverKey").select("fingerprint").executeTakeFirst();
-  const advice = `Copy server.key from the server that made it to ${keyFileIn(settings.DATA_DIR)}, or set SERVER_KEY to its contents.`;
+async function recordedFingerprint(db: Db): Promise<string | undefined> {
+  return (await db.selectFrom("serverKey").select("fingerprint").executeTakeFirst())?.fingerprint;
+}
 
-  if (!(await recorded()) && !givenKey(settings))
-    writeKeyFile(settings.DATA_DIR, randomBytes(32).toString("hex"));
+/** A database opens only with its own key, or what was sealed with that key would be unreadable. */
+export async function checkedKey(db: Db, settings: Settings): Promise<Keys> {
+  const advice = `Copy server.key from the server that made it to ${keyFileIn(settings.DATA_DIR)}, or set SERVER_KEY to its contents.`;
   const serverKey = givenKey(settings);
   if (!serverKey) throw new Error(`This database's key is missing. ${advice}`);
-
   const keys = new Keys(serverKey);
-  await db
-    .insertInto("serverKey")
-    .values({ fingerprint: keys.fingerprint })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  if ((await recorded())?.fingerprint !== keys.fingerprint)
+  if (keys.fingerprint !== (await recordedFingerprint(db)))
     throw new Error(`This database was made with another key. ${advice}`);
   return keys;
+}
+
+/** A new database takes the key that is given, or else a new one. */
+export async function openKeys(db: Db, settings: Settings): Promise<Keys> {
+  if (!(await recordedFingerprint(db))) {
+    if (!givenKey(settings)) writeKeyFile(settings.DATA_DIR, randomBytes(32).toString("hex"));
+    await db
+      .insertInto("serverKey")
+      .values({ fingerprint: new Keys(givenKey(settings)!).fingerprint })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  return checkedKey(db, settings);
 }

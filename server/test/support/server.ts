@@ -16,10 +16,10 @@ async function administer(statement) {
 }
 
 /** Settings for a new, empty store: a database of its own under TEST_DATABASE_URL, or else the embedded one. */
-export async function newStorage() {
+export async function newStorage({ embedded = !process.env.TEST_DATABASE_URL } = {}) {
   const environment: Record<string, string> = { DATA_DIR: mkdtempSync(join(tmpdir(), "kotsubu-test-")) };
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  if (process.env.TEST_DATABASE_URL) {
+  if (!embedded) {
     await administer(`create database ${name}`);
     environment.DATABASE_URL = new URL(name, process.env.TEST_DATABASE_URL).href;
   } else {
