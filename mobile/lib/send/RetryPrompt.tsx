@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/lib/components/Banner";
 import { Button } from "@/lib/components/Button";
 import { useCommonStrings } from "@/lib/i18n/strings";
+import { useErrorText } from "@/lib/i18n/useErrorText";
 import { space } from "@/lib/theme";
 import { useSendStrings } from "./strings";
 import type { Sender } from "./useSendOnce";
 
 interface RetryPromptProps {
-  sender: Pick<Sender<object>, "isSending" | "retry" | "discard"> & { unconfirmed: unknown };
+  sender: Pick<Sender<object>, "isSending" | "error" | "retry" | "discard"> & { unconfirmed: unknown };
   /** What was sent, or a field that the retry needs. */
   children?: ReactNode;
 }
@@ -21,11 +22,13 @@ export function RetryPrompt({ sender, children }: RetryPromptProps): ReactNode {
 function Prompt({ sender, children }: RetryPromptProps): ReactNode {
   const t = useSendStrings();
   const common = useCommonStrings();
+  const errorText = useErrorText();
   const [stopping, setStopping] = useState(false);
   return (
     <View style={styles.prompt} testID="retry-prompt">
       <Banner kind="warning" title={t("title")} text={t(stopping ? "stopText" : "text")} />
       {children}
+      {sender.error && <Banner kind="warning" text={errorText(sender.error)} />}
       <Button label={common("retry")} busy={sender.isSending} needsServer onPress={sender.retry} />
       <Button
         kind={stopping ? "danger" : "quiet"}

@@ -7,6 +7,10 @@ export const useSendStrings = defineStrings({
     stop: "Stop trying",
     stopText: "It may already have gone through. Check before you send it again, or it could happen twice.",
     stopAnyway: "Stop anyway",
+    "unconfirmed.order": "Your last order was not confirmed.",
+    "unconfirmed.deposit": "Your last deposit was not confirmed.",
+    "unconfirmed.withdrawal": "Your last withdrawal was not confirmed.",
+    check: "Check it",
   },
   ja: {
     title: "送信結果を確認できませんでした",
@@ -15,5 +19,9 @@ export const useSendStrings = defineStrings({
     stopText:
       "すでに届いている可能性があります。あらためて送ると二重になることがあるため、先にご確認ください。",
     stopAnyway: "それでもやめる",
+    "unconfirmed.order": "結果を確認できていない注文があります。",
+    "unconfirmed.deposit": "結果を確認できていない入金があります。",
+    "unconfirmed.withdrawal": "結果を確認できていない出金があります。",
+    check: "確認する",
   },
 });

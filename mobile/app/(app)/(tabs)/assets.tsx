@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/lib/components/Screen";
+import { AssetsScreen } from "@/lib/assets/AssetsScreen";
 import { useCommonStrings } from "@/lib/i18n/strings";
+import { Gate } from "@/lib/session/Gate";
 
 export default function AssetsTab(): ReactNode {
-  return <Screen tab title={useCommonStrings()("tab.assets")} />;
+  return (
+    <Gate need="holder" screen={{ tab: true, title: useCommonStrings()("tab.assets") }}>
+      <AssetsScreen />
+    </Gate>
+  );
 }

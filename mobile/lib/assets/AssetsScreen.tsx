@@ -1,0 +1,96 @@
+import { type Assets, getAssets } from "@kotsubu/core/api/assets";
+import { listOrders } from "@kotsubu/core/api/orders";
+import { allocationOf, unrealised } from "@kotsubu/core/assets/allocation";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { refresh } from "@/lib/api/cache";
+import { useApi } from "@/lib/api/hooks";
+import { Button } from "@/lib/components/Button";
+import { Change } from "@/lib/components/Change";
+import { EmptyState } from "@/lib/components/EmptyState";
+import { IconButton } from "@/lib/components/IconButton";
+import { Loaded } from "@/lib/components/Loaded";
+import { Screen } from "@/lib/components/Screen";
+import { Text } from "@/lib/components/Text";
+import { Yen } from "@/lib/components/Yen";
+import { Explain } from "@/lib/explain/Explain";
+import { useCommonStrings } from "@/lib/i18n/strings";
+import { UnconfirmedNotices } from "@/lib/send/UnconfirmedNotices";
+import { setPreferences, usePreferences } from "@/lib/storage/preferences";
+import { space } from "@/lib/theme";
+import { Allocation } from "./Allocation";
+import { CashCard } from "./CashCard";
+import { Holdings } from "./Holdings";
+import { NisaGauges } from "./NisaGauges";
+import { OpenOrders } from "./OpenOrders";
+import { useAssetStrings } from "./strings";
+
+export function AssetsScreen(): ReactNode {
+  const t = useAssetStrings();
+  const common = useCommonStrings();
+  const { amountsHidden } = usePreferences();
+  const assets = useApi(getAssets, {});
+  return (
+    <Screen
+      tab
+      title={common("tab.assets")}
+      headerRight={
+        <>
+          <IconButton
+            icon={amountsHidden ? "eye-off" : "eye"}
+            label={t(amountsHidden ? "show" : "hide")}
+            onPress={() => setPreferences({ amountsHidden: !amountsHidden })}
+          />
+          <Button kind="quiet" compact label={t("history")} onPress={() => router.push("/history")} />
+        </>
+      }
+      onRefresh={() => refresh(getAssets, listOrders)}
+      footer={<Button label={t("buy")} needsServer onPress={() => router.navigate("/discover")} />}
+    >
+      <UnconfirmedNotices />
+      <Loaded query={assets}>{(loaded) => <Overview assets={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Overview({ assets }: { assets: Assets }): ReactNode {
+  const t = useAssetStrings();
+  const invested = assets.holdings.length > 0;
+  const gain = unrealised(assets.holdings);
+  return (
+    <>
+      <View style={styles.hero}>
+        <Text variant="caption" tone="quiet">
+          {t("total")}
+        </Text>
+        <Yen testID="total-assets" variant="display" value={assets.totalYen} />
+        {invested && (
+          <View style={styles.gain}>
+            <View style={styles.shrinks}>
+              <Change yen={gain.gainYen} percent={gain.gainPct} period={t("unrealised")} />
+            </View>
+            <Explain term="unrealisedGain" figures={gain} />
+          </View>
+        )}
+      </View>
+      <CashCard assets={assets} />
+      <OpenOrders />
+      {invested ? (
+        <>
+          <Allocation slices={allocationOf(assets)} />
+          <Holdings holdings={assets.holdings} />
+        </>
+      ) : (
+        assets.heldYen === 0 && <EmptyState icon="pie-chart" title={t("emptyTitle")} text={t("emptyText")} />
+      )}
+      <NisaGauges assets={assets} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: space.sm, paddingBottom: space.md },
+  gain: { flexDirection: "row", alignItems: "center" },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import type { Dividend } from "@kotsubu/core/api/assets";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Sheet } from "@/lib/components/Sheet";
+import { Text } from "@/lib/components/Text";
+import { ValueRow } from "@/lib/components/ValueRow";
+import { Yen } from "@/lib/components/Yen";
+import { Explain } from "@/lib/explain/Explain";
+import { useDates } from "@/lib/i18n/dates";
+import { yenText } from "@/lib/i18n/numbers";
+import { useSizeText } from "@/lib/keypad/useSizeText";
+import { useFrameStrings } from "@/lib/trade/frameStrings";
+import { useHistoryStrings } from "./strings";
+
+interface DividendSheetProps {
+  dividend: Dividend;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function DividendSheet({ dividend, ...sheet }: DividendSheetProps): ReactNode {
+  const t = useHistoryStrings();
+  const frames = useFrameStrings();
+  const dates = useDates();
+  const sizeText = useSizeText();
+  const { kind, specialYen } = dividend;
+  const size = sizeText(dividend.quantity, kind === "dividend" ? "shares" : "units");
+  return (
+    <Sheet {...sheet} title={t(kind)}>
+      <Text variant="lead">{dividend.name}</Text>
+      <View>
+        <ValueRow label={t("paidOn")} value={dates.day(dividend.paidOn)} />
+        <ValueRow label={frames("account")} value={frames(dividend.account)} />
+        <ValueRow
+          label={t("gross")}
+          beside={kind === "distribution" && <Explain term="distribution" figures={dividend} />}
+          value={<Yen value={dividend.grossYen} />}
+          note={t(`working.${kind}`, { size, rate: yenText(dividend.rate) })}
+        />
+        {specialYen > 0 && <ValueRow label={t("special")} value={<Yen value={specialYen} />} />}
+        <ValueRow label={t("tax")} beside={<Explain term="tax" />} value={<Yen value={-dividend.taxYen} />} />
+        <ValueRow
+          strong
+          label={t(dividend.reinvested ? "reinvested" : "net")}
+          value={<Yen variant="heading" value={dividend.amountYen} />}
+        />
+      </View>
+    </Sheet>
+  );
+}
