@@ -36,7 +36,11 @@ export function Allocation({ slices }: { slices: Slice[] }): ReactNode {
         <View aria-hidden>
           <Svg width={2 * OUTER} height={2 * OUTER} viewBox={`${-OUTER} ${-OUTER} ${2 * OUTER} ${2 * OUTER}`}>
             {layOut(slices).map((angles) => (
-              <Path key={angles.data.kind} d={outline({ ...angles, ...RING }) ?? ""} fill={colourOf(angles.data)} />
+              <Path
+                key={angles.data.kind}
+                d={outline({ ...angles, ...RING }) ?? ""}
+                fill={colourOf(angles.data)}
+              />
             ))}
           </Svg>
         </View>
@@ -59,7 +63,13 @@ export function Allocation({ slices }: { slices: Slice[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: space.hero },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.hero,
+  },
   legend: { flexGrow: 1, flexBasis: 180, gap: space.sm },
   entry: { flexDirection: "row", alignItems: "center", gap: space.sm },
   swatch: { width: 10, height: 10, borderRadius: radius.pill },

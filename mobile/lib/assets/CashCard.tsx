@@ -22,9 +22,17 @@ export function CashCard({ assets }: { assets: Assets }): ReactNode {
         value={<Yen value={assets.buyingPowerYen} />}
       />
       {assets.heldYen > 0 && <ValueRow label={t("held")} value={<Yen value={assets.heldYen} />} />}
-      {assets.incomingYen > 0 && <ValueRow label={t("incoming")} value={<Yen value={assets.incomingYen} />} />}
+      {assets.incomingYen > 0 && (
+        <ValueRow label={t("incoming")} value={<Yen value={assets.incomingYen} />} />
+      )}
       <View style={styles.actions}>
-        <Button kind="quiet" icon="plus" compact label={cash("deposit.action")} onPress={() => router.push("/deposit")} />
+        <Button
+          kind="quiet"
+          icon="plus"
+          compact
+          label={cash("deposit.action")}
+          onPress={() => router.push("/deposit")}
+        />
         <Button
           kind="quiet"
           icon="minus"
@@ -38,5 +46,10 @@ export function CashCard({ assets }: { assets: Assets }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-around", paddingVertical: space.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    paddingVertical: space.xs,
+  },
 });

@@ -9,6 +9,7 @@ import { Section } from "@/lib/components/Section";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { numberText } from "@/lib/i18n/numbers";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { useSizeText } from "@/lib/keypad/useSizeText";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { useAssetStrings } from "./strings";
@@ -17,7 +18,10 @@ export function Holdings({ holdings }: { holdings: Holding[] }): ReactNode {
   const t = useAssetStrings();
   return byClass(holdings).map((group) => (
     <View key={group.class} testID={`class-${group.class}`}>
-      <Section title={t(group.class)} beside={<Yen value={group.valueYen} tone="quiet" style={styles.total} />}>
+      <Section
+        title={t(group.class)}
+        beside={<Yen value={group.valueYen} tone="quiet" style={styles.total} />}
+      >
         {group.holdings.map((holding, index) => (
           <HoldingRow
             key={`${holding.code} ${holding.frame}`}
@@ -41,13 +45,16 @@ function useQuantityText({ class: assetClass, quantity }: Holding): string {
 function HoldingRow({ holding, last }: { holding: Holding; last: boolean }): ReactNode {
   const t = useAssetStrings();
   const frames = useFrameStrings();
+  const nameOf = useInstrumentName();
   const dates = useDates();
   const { viewOnly, valuedAt } = holding;
   const facts = `${useQuantityText(holding)} · ${frames(holding.frame)}`;
   return (
     <ListRow
-      title={holding.name}
-      subtitle={viewOnly && valuedAt ? `${facts}\n${t("valuedAt", { time: dates.dayAndTime(valuedAt) })}` : facts}
+      title={nameOf(holding)}
+      subtitle={
+        viewOnly && valuedAt ? `${facts}\n${t("valuedAt", { time: dates.dayAndTime(valuedAt) })}` : facts
+      }
       right={
         <>
           <Yen value={holding.marketValueYen} />

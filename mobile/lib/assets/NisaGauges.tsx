@@ -21,12 +21,18 @@ export function NisaGauges({ assets: { asOf, nisa, nisaLifetime } }: { assets: A
   return (
     <Section
       title={t("nisa")}
-      beside={<Explain term="nisa" figures={open ? nisa.find(({ frame }) => frame === "growth") : undefined} />}
+      beside={
+        <Explain term="nisa" figures={open ? nisa.find(({ frame }) => frame === "growth") : undefined} />
+      }
     >
       {open ? (
         <>
           {nisa.map((usage) => (
-            <Allowance key={usage.frame + usage.year} label={t(usage.frame, { year: usage.year })} {...usage} />
+            <Allowance
+              key={usage.frame + usage.year}
+              label={t(usage.frame, { year: usage.year })}
+              {...usage}
+            />
           ))}
           <Allowance label={t("lifetime")} {...nisaLifetime} />
           {returningNextYearYen > 0 && (

@@ -36,7 +36,11 @@ export function DepositScreen({ suggestedYen }: { suggestedYen: number }): React
   return (
     <EntryScreen
       title={t("deposit")}
-      action={{ label: t("deposit.action"), busy: sender.isSending, onPress: () => sender.send({ amountYen }) }}
+      action={{
+        label: t("deposit.action"),
+        busy: sender.isSending,
+        onPress: () => sender.send({ amountYen }),
+      }}
       obstacle={refusal}
       failure={sender.error}
       whatNext={t("deposit.ready")}

@@ -23,7 +23,13 @@ interface TransferEntryProps {
 
 const PRESETS_YEN = [1000, 5000, 10_000];
 
-export function TransferEntry({ kind, amountYen, onChange, invalid, children }: TransferEntryProps): ReactNode {
+export function TransferEntry({
+  kind,
+  amountYen,
+  onChange,
+  invalid,
+  children,
+}: TransferEntryProps): ReactNode {
   const t = useCashStrings();
   const own = usePrivateYen();
   const { practice } = useService();

@@ -43,7 +43,11 @@ export function WithdrawalPassword({ sender, amountYen }: WithdrawalPasswordProp
     />
   );
   if (sender.unconfirmed) {
-    return <RetryPrompt sender={{ ...sender, retry: submit, error: wrong ? null : sender.error }}>{field}</RetryPrompt>;
+    return (
+      <RetryPrompt sender={{ ...sender, retry: submit, error: wrong ? null : sender.error }}>
+        {field}
+      </RetryPrompt>
+    );
   }
   return (
     <>

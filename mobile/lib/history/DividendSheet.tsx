@@ -8,6 +8,7 @@ import { Yen } from "@/lib/components/Yen";
 import { Explain } from "@/lib/explain/Explain";
 import { useDates } from "@/lib/i18n/dates";
 import { yenText } from "@/lib/i18n/numbers";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { useSizeText } from "@/lib/keypad/useSizeText";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { useHistoryStrings } from "./strings";
@@ -21,13 +22,14 @@ interface DividendSheetProps {
 export function DividendSheet({ dividend, ...sheet }: DividendSheetProps): ReactNode {
   const t = useHistoryStrings();
   const frames = useFrameStrings();
+  const nameOf = useInstrumentName();
   const dates = useDates();
   const sizeText = useSizeText();
   const { kind, specialYen } = dividend;
   const size = sizeText(dividend.quantity, kind === "dividend" ? "shares" : "units");
   return (
     <Sheet {...sheet} title={t(kind)}>
-      <Text variant="lead">{dividend.name}</Text>
+      <Text variant="lead">{nameOf(dividend)}</Text>
       <View>
         <ValueRow label={t("paidOn")} value={dates.day(dividend.paidOn)} />
         <ValueRow label={frames("account")} value={frames(dividend.account)} />

@@ -8,6 +8,7 @@ import { PagedList } from "@/lib/components/PagedList";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { OrderRow } from "@/lib/order/OrderRow";
 import { DividendSheet } from "./DividendSheet";
 import type { Period } from "./period";
@@ -32,6 +33,7 @@ export function TradeList({ days, empty }: ListProps): ReactNode {
 export function DividendList({ days, empty }: ListProps): ReactNode {
   const t = useHistoryStrings();
   const dates = useDates();
+  const nameOf = useInstrumentName();
   const own = usePrivateYen();
   const [detail, setDetail] = useState<{ dividend: Dividend; open: boolean }>();
   return (
@@ -41,7 +43,7 @@ export function DividendList({ days, empty }: ListProps): ReactNode {
         keyOf={(dividend) => dividend.id}
         renderItem={(dividend) => (
           <ListRow
-            title={dividend.name}
+            title={nameOf(dividend)}
             subtitle={`${t(dividend.kind)} · ${dates.day(dividend.paidOn)}\n${t("grossAndTax", {
               gross: own(dividend.grossYen),
               tax: own(dividend.taxYen),
@@ -68,7 +70,13 @@ export function TransferList({ days, empty }: ListProps): ReactNode {
         <ListRow
           title={t(kind)}
           subtitle={dates.day(date)}
-          right={<Yen signed={kind === "deposit"} tone={kind === "deposit" ? "accent" : "main"} value={amountYen} />}
+          right={
+            <Yen
+              signed={kind === "deposit"}
+              tone={kind === "deposit" ? "accent" : "main"}
+              value={amountYen}
+            />
+          }
         />
       )}
       empty={empty}

@@ -15,6 +15,7 @@ export function periodNamed(name: Period["name"], today: Day): Period {
   const year = yearOf(today);
   if (name === "thisMonth") return { name, from: dayInMonth(year, monthOf(today), 1) };
   if (name === "thisYear") return { name, from: dayInMonth(year, 1, 1) };
-  if (name === "lastYear") return { name, from: dayInMonth(year - 1, 1, 1), to: dayInMonth(year - 1, 12, 31) };
+  if (name === "lastYear")
+    return { name, from: dayInMonth(year - 1, 1, 1), to: dayInMonth(year - 1, 12, 31) };
   return { name };
 }

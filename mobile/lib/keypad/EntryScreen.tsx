@@ -18,13 +18,25 @@ interface EntryScreenProps {
 }
 
 /** A screen that ends in a keypad. There is always one line over its button, so that the keys never move. */
-export function EntryScreen({ title, action, obstacle, failure, whatNext, children }: EntryScreenProps): ReactNode {
+export function EntryScreen({
+  title,
+  action,
+  obstacle,
+  failure,
+  whatNext,
+  children,
+}: EntryScreenProps): ReactNode {
   const errorText = useErrorText();
   const ready = useOnline() && !obstacle;
   const footer = (
     <>
       {ready && (
-        <Text role={failure ? "alert" : undefined} variant="caption" tone={failure ? "danger" : "quiet"} align="center">
+        <Text
+          role={failure ? "alert" : undefined}
+          variant="caption"
+          tone={failure ? "danger" : "quiet"}
+          align="center"
+        >
           {failure ? errorText(failure) : whatNext}
         </Text>
       )}

@@ -53,7 +53,11 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
   return (
     <View aria-live="polite" style={styles.block}>
       <View style={[styles.disc, { backgroundColor: onCourse ? palette.action : palette.fill }]}>
-        <Icon name={onCourse ? "check" : ended ? "x" : "clock"} size={32} tone={onCourse ? "onAction" : "second"} />
+        <Icon
+          name={onCourse ? "check" : ended ? "x" : "clock"}
+          size={32}
+          tone={onCourse ? "onAction" : "second"}
+        />
       </View>
       <Text role="heading" aria-level={2} variant="headline" align="center">
         {headline}
@@ -65,7 +69,9 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
       )}
       {order.status === "rejected" && order.reason && (
         <Text variant="label" tone="danger" align="center">
-          {order.class === "fund" ? errorText(order.reason) : t("next.priceMoved", { reason: errorText(order.reason) })}
+          {order.class === "fund"
+            ? errorText(order.reason)
+            : t("next.priceMoved", { reason: errorText(order.reason) })}
         </Text>
       )}
       <Text tone="quiet" align="center">

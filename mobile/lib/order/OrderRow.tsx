@@ -5,6 +5,7 @@ import { ListRow } from "@/lib/components/ListRow";
 import { Tag } from "@/lib/components/Tag";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { cameToNothing } from "./describe";
 import { useOrderStrings } from "./strings";
@@ -12,6 +13,7 @@ import { useOrderStrings } from "./strings";
 export function OrderRow({ order, last }: { order: Order; last?: boolean }): ReactNode {
   const t = useOrderStrings();
   const frames = useFrameStrings();
+  const nameOf = useInstrumentName();
   const dates = useDates();
   const { origin, side, status } = order;
   const moneyIn = side === "sell" && status === "executed";
@@ -19,7 +21,7 @@ export function OrderRow({ order, last }: { order: Order; last?: boolean }): Rea
   return (
     <ListRow
       testID="order-row"
-      title={order.name}
+      title={nameOf(order)}
       subtitle={[kind, frames(order.account), dates.day(order.createdAt)].join(" · ")}
       right={
         <>

@@ -16,6 +16,7 @@ import { Tag } from "@/lib/components/Tag";
 import { Text } from "@/lib/components/Text";
 import { showToast } from "@/lib/components/Toast";
 import { useCommonStrings } from "@/lib/i18n/strings";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { space } from "@/lib/theme";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { CancelOrder } from "./CancelOrder";
@@ -45,6 +46,7 @@ export function OrderScreen({ id, justPlaced }: { id: string; justPlaced: boolea
 function OrderStory({ order }: { order: Reply<typeof getOrder> }): ReactNode {
   const t = useOrderStrings();
   const frames = useFrameStrings();
+  const nameOf = useInstrumentName();
   const size = useOrderSize(order);
   const milestones = useMilestones(order);
 
@@ -57,7 +59,7 @@ function OrderStory({ order }: { order: Reply<typeof getOrder> }): ReactNode {
       <OrderHeadline order={order} />
       <Card rows>
         <ListRow
-          title={order.name}
+          title={nameOf(order)}
           subtitle={[t(order.side), size, frames(order.frame)].join(" · ")}
           right={<Tag label={t(`status.${order.status}`)} />}
           onPress={() => router.push(`/instrument/${order.code}`)}

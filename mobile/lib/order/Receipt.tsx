@@ -16,9 +16,12 @@ export function Receipt({ order }: { order: Order }): ReactNode {
   const size = useOrderSize(order);
   const { fillPrice, units } = order;
   const executed = order.status === "executed";
-  const formula = order.class !== "fund" ? "sum.shares" : order.side === "buy" ? "sum.fundBuy" : "sum.fundSell";
+  const formula =
+    order.class !== "fund" ? "sum.shares" : order.side === "buy" ? "sum.fundBuy" : "sum.fundSell";
   const working =
-    fillPrice === null ? undefined : t(formula, { size, price: yenText(fillPrice), gross: own(order.grossYen) });
+    fillPrice === null
+      ? undefined
+      : t(formula, { size, price: yenText(fillPrice), gross: own(order.grossYen) });
   const boughtUnits = formula === "sum.fundBuy";
   return (
     <Section title={t(executed ? "receipt" : "estimate")}>
@@ -31,7 +34,11 @@ export function Receipt({ order }: { order: Order }): ReactNode {
             note={working}
           />
         ) : null}
-        <SumRows sum={order} stage={executed ? "executed" : "open"} working={boughtUnits ? undefined : working} />
+        <SumRows
+          sum={order}
+          stage={executed ? "executed" : "open"}
+          working={boughtUnits ? undefined : working}
+        />
       </Card>
     </Section>
   );

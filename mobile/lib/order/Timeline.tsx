@@ -41,7 +41,9 @@ function Stop({ title, when, state, note, beside, last }: Milestone & { last: bo
           {state === "stopped" && <Icon name="x" size={12} tone="page" />}
         </View>
         {!last && (
-          <View style={[styles.link, { backgroundColor: state === "done" ? palette.action : palette.hairline }]} />
+          <View
+            style={[styles.link, { backgroundColor: state === "done" ? palette.action : palette.hairline }]}
+          />
         )}
       </View>
       <View style={[styles.words, !last && styles.spaced]}>

@@ -16,7 +16,10 @@ export function useMilestones(order: Order): Milestone[] {
   const ordered: Milestone = { title: t("step.ordered"), when: at(order.createdAt), state: "done" };
 
   if (status === "cancelled" || status === "rejected") {
-    return [ordered, { title: t(`status.${status}`), when: at(order.endedAt ?? order.createdAt), state: "stopped" }];
+    return [
+      ordered,
+      { title: t(`status.${status}`), when: at(order.endedAt ?? order.createdAt), state: "stopped" },
+    ];
   }
 
   const stepsDone = { pending: 1, accepted: 2, executed: order.settled ? 4 : 3 }[status];
@@ -24,7 +27,8 @@ export function useMilestones(order: Order): Milestone[] {
     step < stepsDone ? "done" : step === stepsDone ? "next" : "later";
   const pricingDay = dates.weekdayAndDay(pricingDate);
   const filledAt = !isFund && order.executedAt ? at(order.executedAt) : pricingDay;
-  const price = fillPrice === null ? undefined : t(isFund ? "step.nav" : "step.price", { price: yenText(fillPrice) });
+  const price =
+    fillPrice === null ? undefined : t(isFund ? "step.nav" : "step.price", { price: yenText(fillPrice) });
   return [
     ordered,
     {

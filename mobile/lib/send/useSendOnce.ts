@@ -1,6 +1,6 @@
 import type { Endpoint, Reply, Sent } from "@kotsubu/core/api/endpoint";
 import { onlineManager } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useMMKVString } from "react-native-mmkv";
 import { ApiError } from "@/lib/api/ApiError";
 import type { Parts } from "@/lib/api/call";
@@ -68,6 +68,8 @@ export function useSendOnce<E extends Endpoint>(
   // State is a render late for a double tap.
   const busy = useRef(false);
 
+  const clearError = useCallback(() => setError(null), []);
+
   async function send(body: BodyOf<E>): Promise<void> {
     if (busy.current) return;
     if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
@@ -104,6 +106,6 @@ export function useSendOnce<E extends Endpoint>(
     unconfirmed: flight === "first" ? null : waiting,
     retry: () => void (waiting && send(waiting)),
     discard: () => void memberDisk.remove(key),
-    clearError: () => setError(null),
+    clearError,
   };
 }

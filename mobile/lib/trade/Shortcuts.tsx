@@ -1,0 +1,53 @@
+import type { OrderDraft, Ticket } from "@kotsubu/core/api/orders";
+import { mostThatFits } from "@kotsubu/core/orders/estimate";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "@/lib/components/Chip";
+import { Chips } from "@/lib/components/Chips";
+import { Presets } from "@/lib/keypad/Presets";
+import type { Entry } from "./entry";
+import { useTradeStrings } from "./strings";
+
+interface ShortcutsProps {
+  ticket: Ticket;
+  draft: OrderDraft;
+  entry: Entry;
+  onChange: (changes: Partial<Entry>) => void;
+}
+
+const FUND_PRESETS_YEN = [100, 500, 1000];
+const SHARE_PRESETS = [1, 5, 10];
+
+/** The row above the keypad: sizes to buy, or the ways to sell. */
+export function Shortcuts({ ticket, draft, entry, onChange }: ShortcutsProps): ReactNode {
+  const t = useTradeStrings();
+  const isFund = ticket.class === "fund";
+  if (draft.side === "buy") {
+    return (
+      <Presets
+        values={isFund ? FUND_PRESETS_YEN : SHARE_PRESETS}
+        unit={entry.measure}
+        value={entry.size}
+        onChange={(size) => onChange({ size })}
+      >
+        <Chip label={t("mostChip")} onPress={() => onChange({ size: mostThatFits(ticket, draft) })} />
+      </Presets>
+    );
+  }
+  const ways = isFund ? (["yen", "units", "all"] as const) : (["shares", "all"] as const);
+  return (
+    <View style={styles.centred}>
+      <Chips
+        wrap
+        label={t("sellBy")}
+        options={ways.map((way) => ({ value: way, label: t(way === "all" ? way : `by.${way}`) }))}
+        value={entry.all ? "all" : entry.measure}
+        onChange={(way) => onChange(way === "all" ? { all: true } : { all: false, measure: way, size: 0 })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: "center" },
+});
