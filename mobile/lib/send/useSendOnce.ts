@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { useCallback, useRef, useState } from "react";
 import { useMMKVString } from "react-native-mmkv";
 import { ApiError } from "@/lib/api/ApiError";
+import { refresh } from "@/lib/api/cache";
 import type { Parts } from "@/lib/api/call";
 import { useApiMutation } from "@/lib/api/hooks";
 import { newRequestId } from "@/lib/api/requestId";
@@ -93,6 +94,8 @@ export function useSendOnce<E extends Endpoint>(
       if (thrown.uncertain) return;
       if (!isRetry || provesNothingHappened(thrown)) memberDisk.remove(key);
       setError(thrown);
+      // A refusal suggests that the figures on screen are out of date.
+      if (refreshes?.length !== 0) void refresh(...(refreshes ?? []));
     } finally {
       busy.current = false;
       setFlight(null);

@@ -15,6 +15,8 @@ interface ShortcutsProps {
   onChange: (changes: Partial<Entry>) => void;
 }
 
+type Way = Entry["measure"] | "all";
+
 const FUND_PRESETS_YEN = [100, 500, 1000];
 const SHARE_PRESETS = [1, 5, 10];
 
@@ -34,10 +36,10 @@ export function Shortcuts({ ticket, draft, entry, onChange }: ShortcutsProps): R
       </Presets>
     );
   }
-  const ways = isFund ? (["yen", "units", "all"] as const) : (["shares", "all"] as const);
+  const ways: Way[] = isFund ? ["yen", "units", "all"] : ["shares", "all"];
   return (
     <View style={styles.centred}>
-      <Chips
+      <Chips<Way>
         wrap
         label={t("sellBy")}
         options={ways.map((way) => ({ value: way, label: t(way === "all" ? way : `by.${way}`) }))}
