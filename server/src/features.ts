@@ -9,6 +9,9 @@ import { planHistoryRoutes } from "./plans/history-routes";
 import { planRoutes } from "./plans/routes";
 import { practiceControlRoutes } from "./practice/control-routes";
 import { authRoutes } from "./auth/routes";
+import { moderationRoutes } from "./community/moderation-routes";
+import { peopleRoutes } from "./community/people-routes";
+import { postRoutes } from "./community/post-routes";
 import { inboxRoutes } from "./inbox/routes";
 import { serviceRoutes } from "./service/routes";
 
@@ -26,4 +29,7 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   keepCycleRunning,
   authRoutes,
   inboxRoutes,
+  postRoutes,
+  peopleRoutes,
+  moderationRoutes,
 ];

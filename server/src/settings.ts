@@ -29,6 +29,9 @@ const SettingsSchema = z
     TRUSTED_PROXY: z.string().optional(),
     MEMBER_REQUESTS_PER_MINUTE: Count.default(6_000),
     VISITOR_REQUESTS_PER_MINUTE: Count.default(12_000),
+    POSTS_PER_HOUR: Count.default(300),
+    FOLLOWS_PER_HOUR: Count.default(300),
+    REPORTS_PER_HOUR: Count.default(100),
     MAX_SOCKETS: Count.default(20_000),
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   })

@@ -116,7 +116,12 @@ const NewPostSchema = SubjectSchema.extend({
 });
 export type NewPost = z.infer<typeof NewPostSchema>;
 
-const PostEditSchema = NewPostSchema.pick({ kind: true, body: true, code: true, showAmounts: true }).partial();
+const PostEditSchema = NewPostSchema.pick({
+  kind: true,
+  body: true,
+  code: true,
+  showAmounts: true,
+}).partial();
 export type PostEdit = z.infer<typeof PostEditSchema>;
 
 export const listPosts = endpoint({
@@ -148,7 +153,12 @@ export const previewSubject = endpoint({
 
 const onePost = { path: "/posts/:id", access: "member", params: IdParams, response: PostSchema } as const;
 
-export const getPost = endpoint({ ...onePost, method: "GET", access: "anyone", summary: "One post or reply" });
+export const getPost = endpoint({
+  ...onePost,
+  method: "GET",
+  access: "anyone",
+  summary: "One post or reply",
+});
 
 export const editPost = endpoint({
   ...onePost,

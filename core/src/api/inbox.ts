@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { Done, InstantSchema, pageOf, PageQuery } from "./common";
+import { Done, InstantSchema, pageOf } from "./common";
+import { PositionQuery } from "./community";
 import { CommunityNoticeSchema } from "./community-notices";
 import { endpoint } from "./endpoint";
 import { AlertNoticeSchema } from "./favourites";
@@ -9,7 +10,6 @@ export const NoticeSchema = z.discriminatedUnion("kind", [
   MoneyNoticeSchema,
   CommunityNoticeSchema,
   AlertNoticeSchema,
-  // Each feature lists its notices here.
 ]);
 export type Notice = z.infer<typeof NoticeSchema>;
 
@@ -29,7 +29,7 @@ export const listInbox = endpoint({
   path: "/inbox",
   access: "member",
   summary: "The member's notices, newest first, and how many are unread",
-  query: PageQuery,
+  query: PositionQuery,
   response: pageOf(InboxItemSchema).extend({ unreadCount: z.int() }),
 });
 

@@ -65,7 +65,11 @@ export const reportPost = endpoint({
   response: Done,
 });
 
-export const reportProfile = endpoint({ ...reportPost, path: "/users/:id/reports", summary: "Report a profile" });
+export const reportProfile = endpoint({
+  ...reportPost,
+  path: "/users/:id/reports",
+  summary: "Report a profile",
+});
 
 const list = { method: "GET", access: "moderator", query: PositionQuery } as const;
 

@@ -21,7 +21,13 @@ export function postBodyRefusal(typed: string): RefusalCode | null {
   return problem && (problem === "empty" ? "post_empty" : "post_too_long");
 }
 
-export function complaintRefusal({ reason, note = "" }: { reason: string; note?: string }): RefusalCode | null {
+export function complaintRefusal({
+  reason,
+  note = "",
+}: {
+  reason: string;
+  note?: string;
+}): RefusalCode | null {
   const problems = [reason, note].map((text) => textProblem(text, MAX_REPORT_CHARACTERS));
   if (problems.includes("too_long")) return "report_too_long";
   return problems[0] ? "report_reason_missing" : null;

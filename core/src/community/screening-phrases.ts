@@ -64,7 +64,8 @@ const GAIN_JA = anyOf(
   "利益(?:が|を|に)?(?:出|で[るま]|得|な[るり])|\\d+倍|倍にな|億り人|ぷらすにな",
 );
 const GAIN_EN = "(?:profits?|returns?|gains?|income|money|payouts?|winners?|wins?|yield|\\d+ ?%|\\d+x)";
-const RISE_EN = "(?:double|triple|\\d+x|go up|rise|moon|soar|skyrocket|make (?:you )?(?:money|rich|a profit)|profit|get rich)";
+const RISE_EN =
+  "(?:double|triple|\\d+x|go up|rise|moon|soar|skyrocket|make (?:you )?(?:money|rich|a profit)|profit|get rich)";
 
 export const PROMISE = matching(
   `(?:必ず(?!しも)|かならず|絶対|ぜったい|確実|間違いなく|100%|誰でも(?:簡単に)?|のーりすく|りすく(?:ぜろ|0|なし|無し)で)[^、。は]{0,10}?${GAIN_JA}`,

@@ -1,5 +1,6 @@
 import type { AlertTables } from "../alerts/tables";
 import type { MemberTables } from "../auth/tables";
+import type { CommunityTables } from "../community/tables";
 import type { ClockTables } from "../cycle/clock";
 import type { InboxTables } from "../inbox/tables";
 import type { KeyTables } from "../keys/keys";
@@ -11,6 +12,7 @@ import type { MarketTables } from "../market/tables";
 export type Tables = MemberTables &
   MoneyTables &
   InboxTables &
+  CommunityTables &
   ClockTables &
   KeyTables &
   LimitTables &

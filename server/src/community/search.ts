@@ -1,0 +1,43 @@
+import { foldForSearch } from "@kotsubu/core/market/search";
+import { Refusal } from "@kotsubu/core/refusal";
+import type { Context } from "../context";
+
+/** What `search_keys` can look up: two characters together, or one kanji. */
+const INDEXED = /\S\S|[\u3400-\u{10ffff}]/u;
+
+/** Folding leaves only letters and digits, so a word holds nothing that `like` would read as a pattern. */
+function wordsOf(text: string): string[] {
+  return text.split(/\s+/).map(foldForSearch).filter(Boolean);
+}
+
+/** A post is also found by the code and name of its tag. */
+export function searchTextOf({ market }: Context, body: string, code: string | null): string {
+  const tag = code === null ? undefined : market.instruments.get(code);
+  return wordsOf(tag ? `${body} ${tag.code} ${tag.name} ${tag.nameEn ?? ""}` : body).join(" ");
+}
+
+export function searchValues(typed: string): [string, string[]] {
+  const words = wordsOf(typed);
+  if (!words.some((word) => INDEXED.test(word))) throw new Refusal("search_too_short");
+  return [words.join(" "), words.map((word) => `%${word}%`)];
+}
+
+/**
+ * Goes through the index shelf by shelf from the cursor, and stops at a full page. `searchValues` are the
+ * parameters from number `first`. `offset 0` keeps the planner from reading a shelf in any other way.
+ */
+export function searchSql(condition: string, first: number): string {
+  return `
+    select found.position
+    from generate_series(least($2::bigint, (select max(position) from posts)) >> 14, 0, -1) as shelf
+    cross join lateral (
+      select f.position from (
+        select position, author_id, listed, kind, answered, code, search_text from posts
+        where listed and search_keys(position >> 14, search_text) @> search_keys(shelf, $${first})
+        order by position + 0 desc offset 0
+      ) f
+      where f.position < $2 and f.search_text like all($${first + 1}) and ${condition}
+      limit $3
+    ) found
+    limit $3`;
+}
