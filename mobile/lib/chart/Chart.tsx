@@ -47,6 +47,8 @@ export function Chart({
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? pageWidth;
   const [scrubbed, setScrubbed] = useState<number | null>(null);
+  // Held while scrubbing, so that a shorter caption cannot move the chart under the finger.
+  const [restingHeight, setRestingHeight] = useState(0);
   const layout = useMemo(() => {
     const box = { left: 0, right: width - space.gutter, top: NOTE_ROOM, bottom: height - NOTE_ROOM };
     return drawing?.points.length ? layOut(drawing.points, box, drawing) : undefined;
@@ -61,7 +63,12 @@ export function Chart({
           setMeasuredWidth(nativeEvent.layout.width);
       }}
     >
-      <View style={styles.gutters}>{heading(index)}</View>
+      <View
+        onLayout={({ nativeEvent }) => index === null && setRestingHeight(nativeEvent.layout.height)}
+        style={[styles.gutters, index !== null && { minHeight: restingHeight }]}
+      >
+        {heading(index)}
+      </View>
       {drawing && layout ? (
         <Scrubber
           xs={layout.xs}

@@ -17,6 +17,8 @@ interface ChartHeroProps extends HeroFigures {
   label?: string;
   /** Sits right after the label: an explainer's button, say. */
   beside?: ReactNode;
+  /** What the change is over, written right after it. */
+  period?: string;
   /** Market figures, shown even while amounts are hidden. */
   public?: boolean;
   variant?: "hero" | "title";
@@ -29,6 +31,7 @@ export function ChartHero({
   amountYen,
   changeYen,
   changePct,
+  period,
   caption,
   public: isPublic,
   variant = "hero",
@@ -44,9 +47,17 @@ export function ChartHero({
         </View>
       ) : null}
       <Yen value={amountYen} variant={variant} public={isPublic} testID="chart-figure" />
-      {changeYen !== undefined && (
-        <Change yen={changeYen} percent={changePct} public={isPublic} testID="chart-change" />
-      )}
+      <View style={styles.change}>
+        {changeYen !== undefined && (
+          <Change
+            yen={changeYen}
+            percent={changePct}
+            period={period}
+            public={isPublic}
+            testID="chart-change"
+          />
+        )}
+      </View>
       <Text variant="caption" tone="quiet" tabular testID="chart-caption" style={styles.caption}>
         {caption}
       </Text>
@@ -59,5 +70,6 @@ const styles = StyleSheet.create({
   // The button's target reaches past the line without pushing the figure down.
   withButton: { minHeight: size.target, marginVertical: -space.sm },
   shrinks: { flexShrink: 1 },
+  change: { minHeight: 22 },
   caption: { minHeight: 20, marginTop: 2 },
 });

@@ -22,7 +22,11 @@ export function FundPicker({ onPick, picked }: FundPickerProps): ReactNode {
   const t = useDiscoverStrings();
   const [typed, setTyped] = useState("");
   const q = searchTermOf(typed);
-  const funds = usePagedApi(listInstruments, { query: { class: "fund", q } }, { keepPrevious: true, saved: !q });
+  const funds = usePagedApi(
+    listInstruments,
+    { query: { class: "fund", q } },
+    { keepPrevious: true, saved: !q },
+  );
   return (
     <>
       <View style={styles.search}>
@@ -33,9 +37,15 @@ export function FundPicker({ onPick, picked }: FundPickerProps): ReactNode {
         extraData={picked}
         keyOf={({ code }) => code}
         header={<RowKey of={funds.data} />}
-        renderItem={(fund) => <InstrumentRow instrument={fund} checked={picked?.includes(fund.code)} onPress={onPick} />}
+        renderItem={(fund) => (
+          <InstrumentRow instrument={fund} checked={picked?.includes(fund.code)} onPress={onPick} />
+        )}
         empty={
-          <EmptyState icon="search" title={t(q ? "noMatch" : "nothingListed")} text={t(q ? "noMatchText" : "nothingListedText")} />
+          <EmptyState
+            icon="search"
+            title={t(q ? "noMatch" : "nothingListed")}
+            text={t(q ? "noMatchText" : "nothingListedText")}
+          />
         }
       />
     </>

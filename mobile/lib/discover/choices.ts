@@ -35,7 +35,11 @@ export function searchTermOf(typed: string): string | undefined {
 }
 
 /** A search looks through the whole tab: a ranking or a category left on must not hide what was asked for by name. */
-export function queryFor(tab: DiscoverTab, { sort, filters }: Choices, q: string | undefined): Partial<InstrumentQuery> {
+export function queryFor(
+  tab: DiscoverTab,
+  { sort, filters }: Choices,
+  q: string | undefined,
+): Partial<InstrumentQuery> {
   const assetClass = tab === "funds" ? "fund" : "jp_stock";
   return q ? { class: assetClass, q } : { class: assetClass, sort, ...filters };
 }

@@ -38,7 +38,9 @@ export function FavouritesSection(): ReactNode {
               {shown.map((favourite, index) => (
                 <InstrumentRow key={favourite.code} instrument={favourite} last={index === total - 1} />
               ))}
-              {total > SHOWN_COUNT && <ListRow title={t("more", { count: total - SHOWN_COUNT })} last onPress={showAll} />}
+              {total > SHOWN_COUNT && (
+                <ListRow title={t("more", { count: total - SHOWN_COUNT })} last onPress={showAll} />
+              )}
             </>
           );
         }}

@@ -15,10 +15,18 @@ export function FundFees({ fund, explainer }: { fund: FundFacts; explainer?: Rea
       <ValueRow
         label={t("trustFee")}
         beside={explainer}
-        value={trustFeeYenPer10000 === null ? t("unknown") : t("trustFeeValue", { amount: yenText(trustFeeYenPer10000) })}
+        value={
+          trustFeeYenPer10000 === null
+            ? t("unknown")
+            : t("trustFeeValue", { amount: yenText(trustFeeYenPer10000) })
+        }
         note={trustFeePct === null ? undefined : t("trustFeeNote", { percent: percentText(trustFeePct) })}
       />
-      <ValueRow label={t("sellingFee")} value={retentionPct > 0 ? percentText(retentionPct) : yenText(0)} last />
+      <ValueRow
+        label={t("sellingFee")}
+        value={retentionPct > 0 ? percentText(retentionPct) : yenText(0)}
+        last
+      />
     </View>
   );
 }

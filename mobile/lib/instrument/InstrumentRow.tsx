@@ -50,10 +50,20 @@ export const InstrumentRow = memo(function InstrumentRow({
 
   function lead(): ReactNode {
     if (checked !== undefined)
-      return <Icon name={checked ? "check-square" : "square"} size={22} tone={checked ? "accent" : "quiet"} />;
+      return (
+        <Icon name={checked ? "check-square" : "square"} size={22} tone={checked ? "accent" : "quiet"} />
+      );
     if (rank === undefined) return textRoom >= ROOM_FOR_TILE && <InstrumentTile instrument={instrument} />;
     return (
-      <Text variant="lead" weight="700" tone={rank <= 3 ? "main" : "quiet"} align="center" maxScale={1.2} tabular style={styles.rank}>
+      <Text
+        variant="lead"
+        weight="700"
+        tone={rank <= 3 ? "main" : "quiet"}
+        align="center"
+        maxScale={1.2}
+        tabular
+        style={styles.rank}
+      >
         {rank}
       </Text>
     );

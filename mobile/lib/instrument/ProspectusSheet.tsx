@@ -13,7 +13,10 @@ import { useEitherText } from "./useEitherText";
 import { useInstrumentName } from "./useInstrumentName";
 
 /** A fund's prospectus. To open it over another sheet, render it inside that sheet. */
-export function ProspectusSheet({ code, ...sheet }: { code: string } & Pick<SheetProps, "open" | "onClose" | "onClosed">): ReactNode {
+export function ProspectusSheet({
+  code,
+  ...sheet
+}: { code: string } & Pick<SheetProps, "open" | "onClose" | "onClosed">): ReactNode {
   const t = useFundStrings();
   const common = useCommonStrings();
   return (

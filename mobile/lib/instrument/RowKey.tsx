@@ -9,7 +9,7 @@ export function RowKey({ of }: { of: readonly Instrument[] | undefined }): React
   if (!of?.length) return null;
   return (
     <Text variant="micro" weight="500" tone="quiet">
-      {t(of.some(({ practice }) => practice) ? "rowKeyPractice" : "rowKey")}
+      {of.some(({ practice }) => practice) ? `${t("practiceNote")} ${t("rowKey")}` : t("rowKey")}
     </Text>
   );
 }

@@ -21,7 +21,9 @@ function subscribe(listener: () => void): () => void {
 /** Whether `next` says something new, and is not older than `known`. */
 function supersedes(next: PriceNow, known: PriceNow): boolean {
   const differs =
-    next.lastPrice !== known.lastPrice || next.prevClose !== known.prevClose || next.updatedAt !== known.updatedAt;
+    next.lastPrice !== known.lastPrice ||
+    next.prevClose !== known.prevClose ||
+    next.updatedAt !== known.updatedAt;
   return differs && !(Date.parse(next.updatedAt ?? "") < Date.parse(known.updatedAt ?? ""));
 }
 
@@ -45,7 +47,11 @@ export function KeepPricesLive(): null {
   useLiveEvent("price", (message) => remember([message]));
   useEffect(() => {
     const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === "updated" && event.action.type === "success" && PRICED_PATHS.includes(event.query.queryKey[0]))
+      if (
+        event.type === "updated" &&
+        event.action.type === "success" &&
+        PRICED_PATHS.includes(event.query.queryKey[0])
+      )
         remember(pricesIn(event.query.state.data));
     });
     return () => {

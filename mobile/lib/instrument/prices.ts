@@ -12,14 +12,19 @@ interface PricesQuery {
 
 export function pricesQuery(code: string, range: ChartRange): PricesQuery {
   const parts = { params: { code }, query: { range } };
-  return { queryKey: queryKeyOf(getPrices, parts), queryFn: () => call(getPrices, parts), meta: { access: getPrices.access } };
+  return {
+    queryKey: queryKeyOf(getPrices, parts),
+    queryFn: () => call(getPrices, parts),
+    meta: { access: getPrices.access },
+  };
 }
 
 /** Loads ranges that may be wanted next. They are saved for offline use only once they have been shown. */
 export function prefetchPrices(code: string, ranges: readonly ChartRange[]): void {
   for (const range of ranges) {
     const query = pricesQuery(code, range);
-    if (!queryClient.getQueryState(query.queryKey)) void queryClient.prefetchQuery({ ...query, meta: { saved: false } });
+    if (!queryClient.getQueryState(query.queryKey))
+      void queryClient.prefetchQuery({ ...query, meta: { saved: false } });
   }
 }
 

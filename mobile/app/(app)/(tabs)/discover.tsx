@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/lib/components/Screen";
-import { useCommonStrings } from "@/lib/i18n/strings";
-
-export default function DiscoverTab(): ReactNode {
-  return <Screen tab title={useCommonStrings()("tab.discover")} />;
-}
+export { DiscoverScreen as default } from "@/lib/discover/DiscoverScreen";
