@@ -2,10 +2,12 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { DeliverAlerts } from "@/lib/alerts/DeliverAlerts";
 import { queryClient } from "@/lib/api/cache";
 import { keepCacheSaved, restoreCache } from "@/lib/api/savedCache";
 import { ToastHost } from "@/lib/components/Toast";
 import { useDocumentLanguage } from "@/lib/i18n/useDocumentLanguage";
+import { KeepPricesLive } from "@/lib/instrument/livePrices";
 import { KeepFresh } from "@/lib/live/KeepFresh";
 import { durationMs } from "@/lib/theme";
 import { Themed } from "@/lib/theme/Themed";
@@ -24,6 +26,8 @@ export default function RootLayout(): ReactNode {
           <Stack screenOptions={{ headerShown: false, animationDuration: durationMs.push }} />
           <ToastHost />
           <KeepFresh />
+          <KeepPricesLive />
+          <DeliverAlerts />
         </Themed>
       </QueryClientProvider>
     </GestureHandlerRootView>
