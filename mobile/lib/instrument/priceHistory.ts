@@ -1,12 +1,12 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
 import type { PriceNow, PricePoint } from "@kotsubu/core/api/market";
 import type { Side } from "@kotsubu/core/api/money";
-import { addDays, addMonths, type Day, dayOf } from "@kotsubu/core/calendar/day";
+import { addDays, type Day, dayOf } from "@kotsubu/core/calendar/day";
 import { indexOnOrBefore } from "@kotsubu/core/market/prices";
+import { firstDayOfRange } from "@kotsubu/core/market/series";
 import type { ChartPoint } from "@/lib/chart/geometry";
 import type { Marks } from "@/lib/chart/marks";
 
-const MONTHS = { "1M": 1, "3M": 3, "1Y": 12, "5Y": 60 } as const;
 // The longest closure, Golden Week, can put a range's first price this far from its first day.
 const SLACK_DAYS = 10;
 
@@ -42,7 +42,7 @@ export function openingOf(
 /** Whether a history begins about when its range does, so that "a year ago" is true of its first price. */
 export function fillsRange(firstDay: Day, range: ChartRange, today: Day): boolean {
   if (range === "1D") return true;
-  const start = addMonths(today, -MONTHS[range]);
+  const start = firstDayOfRange(range, today);
   return firstDay >= addDays(start, -SLACK_DAYS) && firstDay <= addDays(start, SLACK_DAYS);
 }
 
