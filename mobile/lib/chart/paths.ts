@@ -1,5 +1,4 @@
 import { keptIndexes } from "@kotsubu/core/market/thinning";
-import { line } from "d3-shape";
 import type { Layout } from "./geometry";
 
 // A peak and a trough to every three points of width is as much as a thin line can show.
@@ -7,11 +6,10 @@ const POINTS_PER_WIDTH = 2 / 3;
 
 /** An SVG path through `values`, thinned to what its width can show. */
 export function linePath(values: readonly number[], { xs, yOf, box }: Omit<Layout, "lunch">): string {
-  const path = line<number>(
-    (index) => xs[index]!,
-    (index) => yOf(values[index]!),
-  ).digits(1);
-  return path(keptIndexes(values, Math.ceil((box.right - box.left) * POINTS_PER_WIDTH))) ?? "";
+  const tenths = (position: number): number => Math.round(position * 10) / 10;
+  return keptIndexes(values, Math.ceil((box.right - box.left) * POINTS_PER_WIDTH))
+    .map((index, order) => `${order === 0 ? "M" : "L"}${tenths(xs[index]!)},${tenths(yOf(values[index]!))}`)
+    .join("");
 }
 
 /** A small triangle with its tip on a point: under the line for a buy, over it for a sale. */
