@@ -3,7 +3,7 @@ import type { PriceNow, PricePoint } from "@kotsubu/core/api/market";
 import type { Side } from "@kotsubu/core/api/money";
 import { addDays, type Day, dayOf } from "@kotsubu/core/calendar/day";
 import { indexOnOrBefore } from "@kotsubu/core/market/prices";
-import { firstDayOfRange } from "@kotsubu/core/market/series";
+import { rangeStart } from "@kotsubu/core/calendar/range";
 import type { ChartPoint } from "@/lib/chart/geometry";
 import type { Marks } from "@/lib/chart/marks";
 
@@ -42,7 +42,7 @@ export function openingOf(
 /** Whether a history begins about when its range does, so that "a year ago" is true of its first price. */
 export function fillsRange(firstDay: Day, range: ChartRange, today: Day): boolean {
   if (range === "1D") return true;
-  const start = firstDayOfRange(range, today);
+  const start = rangeStart(range, today);
   return firstDay >= addDays(start, -SLACK_DAYS) && firstDay <= addDays(start, SLACK_DAYS);
 }
 
