@@ -1,0 +1,98 @@
+import { type Answers, EXPERIENCES, OCCUPATIONS, type Step, STEP_FIELDS } from "@kotsubu/core/application/answers";
+import { yearOf } from "@kotsubu/core/calendar/day";
+import { firstNisaYear } from "@kotsubu/core/nisa/limits";
+import { readDate } from "@kotsubu/core/text/date";
+import type { ComponentProps, ReactNode } from "react";
+import { type Control, useController, useWatch } from "react-hook-form";
+import { useService } from "@/lib/api/useService";
+import { Banner } from "@/lib/components/Banner";
+import { Choices } from "@/lib/components/Choices";
+import { FormField } from "@/lib/components/FormField";
+import { Text } from "@/lib/components/Text";
+import type { TextFieldProps } from "@/lib/components/TextField";
+import { useDates } from "@/lib/i18n/dates";
+import { useErrorText } from "@/lib/i18n/useErrorText";
+import { useApplyStrings } from "./strings";
+
+const INPUTS = {
+  familyName: { autoComplete: "family-name" },
+  givenName: { autoComplete: "given-name" },
+  familyKana: { placeholder: "ヤマダ" },
+  givenKana: { placeholder: "ハナコ" },
+  birthDate: { inputMode: "numeric" },
+  postcode: { inputMode: "numeric", autoComplete: "postal-code", placeholder: "100-0001" },
+  address: { autoComplete: "street-address" },
+  building: { autoComplete: "address-line2" },
+  phone: { inputMode: "tel", autoComplete: "tel", placeholder: "090-1234-5678" },
+} satisfies Record<string, Partial<TextFieldProps>>;
+
+interface StepFieldsProps {
+  step: Exclude<Step, "photo">;
+  control: Control<Answers>;
+  onDone: () => void;
+}
+
+export function StepFields({ step, control, onDone }: StepFieldsProps): ReactNode {
+  const t = useApplyStrings();
+  const dates = useDates();
+  const { today, practice } = useService();
+  const birthDate = readDate(useWatch({ control, name: "birthDate" }));
+
+  if (step === "occupation" || step === "experience") {
+    const values = step === "occupation" ? OCCUPATIONS : EXPERIENCES;
+    const options = values.map((value) => ({ value, label: t(value) }));
+    return <ChoiceField control={control} name={step} label={t(`step.${step}`)} options={options} />;
+  }
+  if (step === "nisa") {
+    const year = birthDate ? firstNisaYear(birthDate) : 0;
+    const options = [
+      { value: true, label: t("withNisa"), hint: t("withNisaHint") },
+      { value: false, label: t("withoutNisa") },
+    ];
+    return (
+      <>
+        <ChoiceField control={control} name="wantsNisa" label={t("step.nisa")} options={options} />
+        {year > yearOf(today) && <Banner text={t("nisaLater", { year })} />}
+      </>
+    );
+  }
+  const fields = STEP_FIELDS[step];
+  return (
+    <>
+      {fields.map((name, index) => (
+        <FormField
+          key={name}
+          {...INPUTS[name]}
+          control={control}
+          name={name}
+          label={t(name)}
+          hint={name === "birthDate" ? (birthDate ? dates.day(birthDate) : t("birthDateHint")) : undefined}
+          autoFocus={index === 0}
+          autoCorrect={false}
+          onSubmitEditing={index === fields.length - 1 ? onDone : undefined}
+        />
+      ))}
+      {step === "name" && practice && <Banner text={t("practiceDetails")} />}
+    </>
+  );
+}
+
+interface ChoiceFieldProps extends Pick<ComponentProps<typeof Choices<string | boolean>>, "label" | "options"> {
+  control: Control<Answers>;
+  name: keyof Answers;
+}
+
+function ChoiceField({ control, name, ...choices }: ChoiceFieldProps): ReactNode {
+  const errorText = useErrorText();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <>
+      {fieldState.error && (
+        <Text role="alert" variant="caption" tone="danger">
+          {errorText(fieldState.error.message)}
+        </Text>
+      )}
+      <Choices {...choices} value={field.value} onChange={field.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { defineStrings } from "@/lib/i18n/defineStrings";
+
+export const useLinkStrings = defineStrings({
+  en: {
+    title: "Link account",
+    question: "What is your brokerage login?",
+    why: "The firm will ask for your consent next. Kotsubu never keeps this password.",
+    loginId: "Brokerage login ID",
+    password: "Brokerage password",
+    loginIdMissing: "Enter your brokerage login ID",
+    passwordMissing: "Enter your brokerage password",
+    continue: "Continue",
+    openedHere: "If you opened your account in this app, use your Kotsubu login ID and password.",
+    sample: "The demo has a sample account for you, with practice cash and overseas holdings.",
+    useSample: "Use the sample login",
+    openInstead: "Open an account instead",
+    consent: "Consent",
+    linked: "Account linked",
+    accountNumber: "Account number {{number}}",
+  },
+  ja: {
+    title: "口座の連携",
+    question: "証券口座のログイン情報を入力してください",
+    why: "次に、証券会社の同意画面が開きます。Kotsubuはこのパスワードを保存しません。",
+    loginId: "証券口座のログインID",
+    password: "証券口座のパスワード",
+    loginIdMissing: "ログインIDを入力してください",
+    passwordMissing: "パスワードを入力してください",
+    continue: "次へ",
+    openedHere: "このアプリで開設した口座は、KotsubuのログインIDとパスワードで連携できます。",
+    sample: "デモでは、練習用の現金と海外資産が入ったサンプル口座を使えます。",
+    useSample: "サンプルを入力する",
+    openInstead: "新しく口座を開設する",
+    consent: "連携の同意",
+    linked: "口座を連携しました",
+    accountNumber: "口座番号 {{number}}",
+  },
+});
