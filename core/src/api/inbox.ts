@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Done, InstantSchema, pageOf } from "./common";
 import { PositionQuery } from "./community";
+import { AccountNoticeSchema } from "./application";
 import { CommunityNoticeSchema } from "./community-notices";
 import { endpoint } from "./endpoint";
 import { AlertNoticeSchema } from "./favourites";
@@ -9,6 +10,7 @@ import { MoneyNoticeSchema } from "./money-notices";
 export const NoticeSchema = z.discriminatedUnion("kind", [
   MoneyNoticeSchema,
   CommunityNoticeSchema,
+  AccountNoticeSchema,
   AlertNoticeSchema,
 ]);
 export type Notice = z.infer<typeof NoticeSchema>;

@@ -8,10 +8,10 @@ import { Banner } from "@/lib/components/Banner";
 import { Button } from "@/lib/components/Button";
 import { goBack } from "@/lib/components/goBack";
 import { IconButton } from "@/lib/components/IconButton";
+import { LeaveGuard } from "@/lib/components/LeaveGuard";
 import { StepScreen } from "@/lib/components/StepScreen";
 import { useCommonStrings } from "@/lib/i18n/strings";
 import { useErrorText } from "@/lib/i18n/useErrorText";
-import { LeaveQuestion } from "./LeaveQuestion";
 import { PhotoStep } from "./PhotoStep";
 import { Review } from "./Review";
 import { StepFields } from "./StepFields";
@@ -82,7 +82,7 @@ export function ApplicationSteps({ draft }: { draft: DetailedApplication | null 
           <StepFields step={page} control={form.control} onDone={next} />
         )}
       </StepScreen>
-      <LeaveQuestion unsaved={page !== "review" && Object.keys(dirtyFields).length > 0} />
+      <LeaveGuard active={page !== "review" && Object.keys(dirtyFields).length > 0} />
     </>
   );
 }

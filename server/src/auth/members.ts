@@ -58,3 +58,14 @@ export async function createMember(db: Db, member: NewMember): Promise<User> {
   };
   return db.isTransaction ? insert(db) : db.transaction().execute(insert);
 }
+
+/** Makes changes to one member's link, application and life take turns. Refuses one who has just been deleted. */
+export async function lockMember(trx: Db, userId: string): Promise<void> {
+  await trx
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal("not_found"));
+}

@@ -15,6 +15,7 @@ import { countCharacters, tidyLine, tidyText } from "@kotsubu/core/text/characte
 import type { FastifyInstance } from "fastify";
 import { readLink } from "../accounts/links";
 import { route } from "../http/route";
+import { networkOf } from "../limits/network";
 import { countAttempt } from "../limits/strict";
 import { createMember, loginIdOf, readUser } from "./members";
 import { hashPassword } from "./passwords";
@@ -46,17 +47,18 @@ export function authRoutes(app: FastifyInstance): void {
       loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName),
     );
     await countAttempt(db, {
-      key: `sign-up:${request.ip}`,
+      key: `sign-up:${networkOf(request.ip)}`,
       limit: SIGN_UPS_FROM_ONE_ADDRESS,
       windowMs: GUESS_WINDOW_MS,
     });
     const user = await createMember(db, { ...body, createdAt: clock.now() });
-    return signedIn(user.id, request.ip);
+    return signedIn(user.id, networkOf(request.ip));
   });
 
-  route(app, signIn, async ({ body: { loginId, password, deviceKey }, request: { ip: address } }) =>
-    signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address),
-  );
+  route(app, signIn, async ({ body: { loginId, password, deviceKey }, request }) => {
+ const address = networkOf(request.ip);
+ return signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address);
+});
 
   route(app, signOut, async ({ member }) => {
     await revokeTokens(context, member.id, member.tokenHash);

@@ -55,3 +55,9 @@ export async function revokeOtherTokens({ db, events }: Context, member: Member)
     .execute();
   await events.publish("signedOut", ...revoked);
 }
+
+export async function forgetLapsedSignIns(db: Db): Promise<void> {
+  for (const table of ["sessions", "knownSources"] as const) {
+    await db.deleteFrom(table).where("expiresAt", "<=", Date.now()).execute();
+  }
+}

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from "fastify";
+import { forgetLapsedSignIns } from "../auth/sessions";
 import { forgetLapsedAttempts } from "../limits/strict";
 import { keepUp } from "./embedded/upkeep";
 
@@ -18,5 +19,6 @@ function repeat(app: FastifyInstance, everyMs: number, chore: () => Promise<void
 export function housekeeping(app: FastifyInstance): void {
   const { db, settings } = app.context;
   repeat(app, 600_000, () => forgetLapsedAttempts(db));
+  repeat(app, 600_000, () => forgetLapsedSignIns(db));
   if (!settings.DATABASE_URL) repeat(app, 3_000, () => keepUp(db));
 }

@@ -29,6 +29,7 @@ create table sessions (
 );
 create index on sessions (user_id);
 create index on sessions (expires_at);
+create index on known_sources (expires_at);
 
 create table broker_links (
   user_id uuid primary key references users,

@@ -1,0 +1,48 @@
+import { decideApplication, inspectApplication, inspectIdPhoto, listApplications } from "@kotsubu/core/api/application";
+import { Refusal } from "@kotsubu/core/refusal";
+import type { FastifyInstance } from "fastify";
+import { sql } from "kysely";
+import { z } from "zod";
+import { route } from "../../http/route";
+import { applyVerdict, sentApplication } from "./decide";
+import { applicationOf, AWAITING_DECISION, detailsOf, readPhoto } from "./store";
+
+const CursorSchema = z.tuple([z.coerce.number().int(), z.uuid()]);
+
+export function applicationOperatorRoutes(app: FastifyInstance): void {
+  const { context } = app;
+  const { db, keys } = context;
+
+  route(app, listApplications, async ({ query: { status, cursor, limit } }) => {
+    const after = cursor === undefined ? undefined : CursorSchema.safeParse(cursor.split("_"));
+    if (after?.error) throw new Refusal("malformed", { detail: "cursor: it is not one that this list gave" });
+    const rows = await db
+      .selectFrom("applications")
+      .selectAll()
+      .where("status", "in", status ? [status] : AWAITING_DECISION)
+      .$if(after !== undefined, (page) => page.where(sql<boolean>`(submitted_at, id) > (${sql.join(after!.data)})`))
+      .orderBy("submittedAt")
+      .orderBy("id")
+      .limit(limit + 1)
+      .execute();
+    const last = rows.length > limit && rows[limit - 1];
+    return { items: rows.slice(0, limit).map(applicationOf), nextCursor: last ? `${last.submittedAt}_${last.id}` : null };
+  });
+
+  route(app, inspectApplication, async ({ params, request }) => {
+    const row = await sentApplication(db, params.id);
+    request.log.info({ applicationId: row.id }, "The operator read an application");
+    return detailsOf(db, keys, row);
+  });
+
+  route(app, inspectIdPhoto, async ({ params, request, reply }) => {
+    const { id } = await sentApplication(db, params.id);
+    const jpeg = await readPhoto(db, keys, id);
+    if (!jpeg) throw new Refusal("not_found");
+    request.log.info({ applicationId: id }, "The operator viewed an ID photo");
+    reply.type("image/jpeg");
+    return jpeg;
+  });
+
+  route(app, decideApplication, ({ params, body }) => applyVerdict(context, params.id, body));
+}

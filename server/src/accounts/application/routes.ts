@@ -1,0 +1,58 @@
+import multipart from "@fastify/multipart";
+import { getApplication, getApplicationStatus, MAX_PHOTO_BYTES, saveAnswers, submitApplication, uploadIdPhoto } from "@kotsubu/core/api/application";
+import { HOUR_MS } from "@kotsubu/core/calendar/day";
+import { Refusal } from "@kotsubu/core/refusal";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Member } from "../../auth/sessions";
+import { FIRM } from "../../firm/connected";
+import { route } from "../../http/route";
+import { countAttempt } from "../../limits/strict";
+import { addAnswers, addPhoto, ownApplication, submitDraft } from "./draft";
+import { applicationOf, detailsOf } from "./store";
+
+const PHOTOS_PER_HOUR = 60;
+
+function applicantId(member: Member): string {
+  if (member.accountId !== null) throw new Refusal("already_linked");
+  return member.id;
+}
+
+async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
+  const upload = await request
+    .file()
+    .then((file) => file?.toBuffer())
+    .catch((error: { code?: string }) => {
+      if (error.code === "FST_REQ_FILE_TOO_LARGE") throw new Refusal("photo_too_heavy");
+      throw new Refusal("malformed", { detail: "send the photo as one whole multipart file" });
+    });
+  if (!upload) throw new Refusal("photo_required");
+  return upload;
+}
+
+export async function applicationRoutes(app: FastifyInstance): Promise<void> {
+  const { context } = app;
+  const { db, keys } = context;
+
+  route(app, getApplicationStatus, async ({ member }) => {
+    const row = await ownApplication(db, member.id);
+    return { application: row ? applicationOf(row) : null };
+  });
+
+  route(app, getApplication, async ({ member }) => {
+    const row = await ownApplication(db, member.id);
+    return { application: row ? await detailsOf(db, keys, row) : null };
+  });
+
+  route(app, saveAnswers, ({ member, body }) => addAnswers(context, applicantId(member), body));
+  route(app, submitApplication, ({ member }) => submitDraft(context, applicantId(member)));
+
+  // In a scope of its own, so that no other route reads multipart bodies.
+  await app.register(async (scope) => {
+    await scope.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 5, fieldSize: 1000 } });
+    route(scope, uploadIdPhoto, async ({ member, request }) => {
+      const userId = applicantId(member);
+      await countAttempt(db, { key: `id-photo:${userId}`, limit: PHOTOS_PER_HOUR, windowMs: HOUR_MS });
+      return addPhoto(context, userId, await FIRM.onboarding.checkIdPhoto(await receivePhoto(request)));
+    });
+  });
+}
