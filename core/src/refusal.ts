@@ -20,6 +20,8 @@ export interface ErrorBody {
   error: string;
   code: RefusalCode;
   values?: RefusalValues;
+  /** The link's status, when that is the reason. */
+  status?: "expired";
 }
 
 /** A request that is turned down for a reason the caller can act on. */
@@ -36,6 +38,7 @@ export class Refusal extends Error {
   }
 
   get body(): ErrorBody {
-    return { error: this.message, code: this.code, values: this.values };
+    const { message, code, values } = this;
+    return { error: message, code, values, ...(code === "link_expired" && { status: "expired" }) };
   }
 }

@@ -9,12 +9,12 @@ const STATEMENTS_PER_PAGE = 200;
 const SWING_BASIS_POINTS = 400;
 
 export const SAMPLE_HOLDINGS: PracticeHolding[] = [
-  { code: "US-SAMPLE", name: "Sample US share", class: "us_stock", quantity: 1, costYen: 21_400, valueYen: 24_800 },
-  { code: "CN-SAMPLE", name: "Sample Chinese share", class: "cn_stock", quantity: 10, costYen: 9_200, valueYen: 8_300 },
-  { code: "BOND-SAMPLE", name: "Sample bond", class: "bond", quantity: 10_000, costYen: 10_000, valueYen: 10_020 },
-  { code: "XAU", name: "Gold", class: "metal", quantity: 0.8, costYen: 11_500, valueYen: 15_900 },
-  { code: "XPT", name: "Platinum", class: "metal", quantity: 0.5, costYen: 3_100, valueYen: 3_400 },
-  { code: "XAG", name: "Silver", class: "metal", quantity: 12, costYen: 2_500, valueYen: 2_700 },
+  { code: "US-SAMPLE", name: "サンプル米国株 Sample US", class: "us_stock", quantity: 1, costYen: 21_400, valueYen: 24_800 },
+  { code: "CN-SAMPLE", name: "サンプル中国株 Sample CN", class: "cn_stock", quantity: 10, costYen: 9_200, valueYen: 8_300 },
+  { code: "BOND-SAMPLE", name: "サンプル債券 Sample bond", class: "bond", quantity: 10_000, costYen: 10_000, valueYen: 10_020 },
+  { code: "XAU", name: "金 Gold", class: "metal", quantity: 0.8, costYen: 11_500, valueYen: 15_900 },
+  { code: "XPT", name: "プラチナ Platinum", class: "metal", quantity: 0.5, costYen: 3_100, valueYen: 3_400 },
+  { code: "XAG", name: "銀 Silver", class: "metal", quantity: 12, costYen: 2_500, valueYen: 2_700 },
 ];
 
 /** Drifting values follow slow waves of different lengths, from one business day to the next. Bonds stay put. */

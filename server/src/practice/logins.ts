@@ -76,7 +76,8 @@ export const signInAtPracticeFirm: Linking["signIn"] = async (context, { userId,
   const loginId = foldLoginId(typed.loginId);
   const isSample = loginId === SAMPLE_BROKER_LOGIN.loginId && foldPassword(password) === SAMPLE_BROKER_LOGIN.password;
   if (context.demo && isSample) return sampleAccountOf(context, userId);
-  const own = await keyOfOwnAccount(context.db, userId, loginId);
-  const key = own ?? (await keyOfLogin(context.db, loginId));
-  return (await passwordMatches(key?.passwordHash, password)) ? key!.accountId : null;
+  for (const key of [await keyOfLogin(context.db, loginId), await keyOfOwnAccount(context.db, userId, loginId)]) {
+    if (await passwordMatches(key?.passwordHash, password)) return key!.accountId;
+  }
+  return null;
 };

@@ -6,7 +6,6 @@ import { Refusal } from "@kotsubu/core/refusal";
 import { lockMember } from "../../auth/members";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
-import { FIRM } from "../../firm/connected";
 import { addNotices } from "../../inbox/notices";
 import { openAccount } from "../../ledger/open";
 import { linkAccount, readLink } from "../links";
@@ -64,7 +63,7 @@ export async function applyVerdict(context: Context, id: string, verdict: Verdic
 }
 
 export async function collectVerdicts(context: Context): Promise<void> {
-  for (const { applicationId, verdict } of await FIRM.onboarding.verdicts(context)) {
+  for (const { applicationId, verdict } of await context.onboarding.verdicts(context)) {
     await applyVerdict(context, applicationId, verdict).catch((error: unknown) => {
       // Another server or the operator got there first, or the member has gone.
       if (!(error instanceof Refusal)) throw error;

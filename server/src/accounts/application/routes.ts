@@ -4,7 +4,6 @@ import { HOUR_MS } from "@kotsubu/core/calendar/day";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Member } from "../../auth/sessions";
-import { FIRM } from "../../firm/connected";
 import { route } from "../../http/route";
 import { countAttempt } from "../../limits/strict";
 import { addAnswers, addPhoto, ownApplication, submitDraft } from "./draft";
@@ -52,7 +51,7 @@ export async function applicationRoutes(app: FastifyInstance): Promise<void> {
     route(scope, uploadIdPhoto, async ({ member, request }) => {
       const userId = applicantId(member);
       await countAttempt(db, { key: `id-photo:${userId}`, limit: PHOTOS_PER_HOUR, windowMs: HOUR_MS });
-      return addPhoto(context, userId, await FIRM.onboarding.checkIdPhoto(await receivePhoto(request)));
+      return addPhoto(context, userId, await context.onboarding.checkIdPhoto(await receivePhoto(request)));
     });
   });
 }

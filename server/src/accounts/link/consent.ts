@@ -8,7 +8,6 @@ import type { Member } from "../../auth/sessions";
 import { GUESSES_FROM_ONE_SOURCE, throttleGuess } from "../../auth/throttle";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
-import { FIRM } from "../../firm/connected";
 import { linkAccount } from "../links";
 import { valueOutsideHoldings } from "./outside";
 
@@ -32,7 +31,7 @@ function signInAtFirm(context: Context, userId: string, { loginId, password, add
       { key: `link-member:${userId}`, limit: TRIES_BY_ONE_MEMBER },
       { key: `link-address:${address}:${login}`, limit: TRIES_AT_ONE_LOGIN_FROM_ONE_ADDRESS },
     ],
-    () => FIRM.linking.signIn(context, { userId, loginId, password }),
+    () => context.linking.signIn(context, { userId, loginId, password }),
   );
 }
 
@@ -53,7 +52,7 @@ export async function beginConsent(context: Context, member: Member, attempt: At
       .execute();
     const look = { language: attempt.language, theme: attempt.theme };
     const returnPath = `${returnFromConsent.path.replace(":id", consentId)}?${new URLSearchParams(look)}`;
-    return { consentId, path: await FIRM.linking.askConsent(trx, { consentId, accountId, returnPath, look }) };
+    return { consentId, path: await context.linking.askConsent(trx, { consentId, accountId, returnPath, look }) };
   });
 }
 
@@ -79,7 +78,7 @@ export async function finishConsent(context: Context, id: string): Promise<Conse
   const accountId = await db.transaction().execute(async (trx) => {
     await lockMember(trx, userId);
     if ((await readConsent(trx, id))?.status !== "waiting") return null;
-    const outcome = await FIRM.linking.consentOutcome(trx, id);
+    const outcome = await context.linking.consentOutcome(trx, id);
     if (outcome === "waiting") return null;
     const linked = outcome !== "refused" && (await tryLinking(trx, userId, outcome.accountId, clock.now()));
     await trx.updateTable("consents").set({ status: linked ? "linked" : "failed" }).where("id", "=", id).execute();

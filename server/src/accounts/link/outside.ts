@@ -1,7 +1,6 @@
 import { revalueOutside } from "@kotsubu/core/book/outside";
 import { dayOf } from "@kotsubu/core/calendar/day";
 import type { Context } from "../../context";
-import { FIRM } from "../../firm/connected";
 import type { Statement } from "../../firm/linking";
 import { changeAccount } from "../../ledger/change";
 
@@ -13,7 +12,7 @@ function enter(context: Context, { accountId, holdings }: Statement): Promise<vo
 }
 
 export async function valueOutsideHoldings(context: Context, accountId: number): Promise<void> {
-  await enter(context, { accountId, holdings: await FIRM.custody.holdingsOf(context, accountId) });
+  await enter(context, { accountId, holdings: await context.custody.holdingsOf(context, accountId) });
 }
 
 /** Once a day, on whichever server claims the day first. */
@@ -26,9 +25,9 @@ export async function valueOutsideHoldingsDaily(context: Context): Promise<void>
     .returning("valuedOn")
     .executeTakeFirst();
   if (!claimed) return;
-  let statements = await FIRM.custody.statementsAfter(context, 0);
+  let statements = await context.custody.statementsAfter(context, 0);
   while (statements.length > 0) {
     for (const statement of statements) await enter(context, statement);
-    statements = await FIRM.custody.statementsAfter(context, statements.at(-1)!.accountId);
+    statements = await context.custody.statementsAfter(context, statements.at(-1)!.accountId);
   }
 }
