@@ -2,13 +2,17 @@ import { apply, completeDraft, newcomer } from "../server/test/support/accounts"
 import { drawnId } from "../server/test/support/id-photo";
 import { expect, test } from "./support/test";
 
-async function choosePhoto(app, page, buffer: Buffer, button = "Choose a photo") {
+async function choosePhoto(app, page, buffer: Buffer) {
   const chooser = page.waitForEvent("filechooser");
-  await app.button(button).click();
+  await app.button("Choose a photo").click();
   await (await chooser).setFiles({ name: "id.jpg", mimeType: "image/jpeg", buffer });
 }
 
-test("acceptance 12: a new user submits the application, and Home shows it as submitted", async ({ server, app, page }) => {
+test("acceptance 12: a new user submits the application, and Home shows it as submitted", async ({
+  server,
+  app,
+  page,
+}) => {
   test.slow();
   const member = await newcomer(server);
   async function answer(fields: Record<string, string>) {
@@ -63,7 +67,11 @@ test("acceptance 12: a new user submits the application, and Home shows it as su
   });
 });
 
-test("a draft resumes where it was left, keeps typed text, and is never written to the phone", async ({ server, app, page }) => {
+test("a draft resumes where it was left, keeps typed text, and is never written to the phone", async ({
+  server,
+  app,
+  page,
+}) => {
   const member = await newcomer(server);
   await member.patch("/application", { familyName: "見本", givenName: "花子" });
   await app.open("/", { as: member });
@@ -81,7 +89,11 @@ test("a draft resumes where it was left, keeps typed text, and is never written 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("見本");
 });
 
-test("Home's card follows the review to a rejection, and then a second try to approval", async ({ server, app, page }) => {
+test("Home's card follows the review to a rejection, and then a second try to approval", async ({
+  server,
+  app,
+  page,
+}) => {
   const member = await newcomer(server);
   const { decide } = await apply(server, member, { birthDate: "2009-01-03" });
   await app.open("/", { as: member });

@@ -9,7 +9,8 @@ async function enterLogin(app, page, { loginId, password }) {
   await app.button("Continue").click();
 }
 
-const consentButton = (page, name: string) => page.frameLocator("iframe").getByRole("button", { name, exact: true });
+const consentButton = (page, name: string) =>
+  page.frameLocator("iframe").getByRole("button", { name, exact: true });
 
 test("a member links an account after a wrong password and a refusal", async ({ server, app, page }) => {
   const login = await brokerLogin(server, { cashYen: 12_345 });
@@ -37,7 +38,11 @@ test("a member links an account after a wrong password and a refusal", async ({ 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(login.password);
 });
 
-test("an expired link swaps trading for a prompt, and re-linking brings it back", async ({ server, app, page }) => {
+test("an expired link swaps trading for a prompt, and re-linking brings it back", async ({
+  server,
+  app,
+  page,
+}) => {
   const [member, login] = [await newcomer(server), await brokerLogin(server, { cashYen: 1_000 })];
   await link(member, login);
   await server.addInstrument("F", {}, { "2027-01-07": 10_000 });

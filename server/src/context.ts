@@ -3,6 +3,8 @@ import type { MarketClock } from "./cycle/clock";
 import type { Db } from "./db/database";
 import type { EventBus } from "./events/bus";
 import type { Dealing } from "./firm/dealing";
+import type { Custody, Linking } from "./firm/linking";
+import type { Onboarding } from "./firm/onboarding";
 import type { Keys } from "./keys/keys";
 import type { MarketStore } from "./market/store";
 import type { Settings } from "./settings";
@@ -12,6 +14,9 @@ export interface Context {
   db: Db;
   clock: MarketClock;
   dealing: Dealing;
+  linking: Linking;
+  custody: Custody;
+  onboarding: Onboarding;
   events: EventBus;
   keys: Keys;
   market: MarketStore;

@@ -1,4 +1,8 @@
 import type { FastifyInstance } from "fastify";
+import { applicationOperatorRoutes } from "./accounts/application/operator-routes";
+import { applicationRoutes } from "./accounts/application/routes";
+import { deleteMemberRoute } from "./accounts/delete-route";
+import { linkRoutes } from "./accounts/link/routes";
 import { cashRoutes } from "./assets/cash-routes";
 import { dividendRoutes } from "./assets/dividend-routes";
 import { assetRoutes } from "./assets/routes";
@@ -8,6 +12,7 @@ import { orderRoutes } from "./orders/routes";
 import { planHistoryRoutes } from "./plans/history-routes";
 import { planRoutes } from "./plans/routes";
 import { practiceControlRoutes } from "./practice/control-routes";
+import { practiceLinkingRoutes } from "./practice/linking-routes";
 import { authRoutes } from "./auth/routes";
 import { moderationRoutes } from "./community/moderation-routes";
 import { peopleRoutes } from "./community/people-routes";
@@ -28,6 +33,11 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   practiceControlRoutes,
   keepCycleRunning,
   authRoutes,
+  deleteMemberRoute,
+  linkRoutes,
+  practiceLinkingRoutes,
+  applicationRoutes,
+  applicationOperatorRoutes,
   inboxRoutes,
   postRoutes,
   peopleRoutes,

@@ -11,7 +11,10 @@ import { serveOpenApi } from "./http/openapi";
 import { serveWebApp } from "./http/web-app";
 import { openKeys } from "./keys/keys";
 import { MarketStore } from "./market/store";
+import { PRACTICE_CUSTODY } from "./practice/custody";
 import { PRACTICE_DEALING } from "./practice/dealing";
+import { PRACTICE_LINKING } from "./practice/linking";
+import { PRACTICE_ONBOARDING } from "./practice/onboarding";
 import type { Settings } from "./settings";
 import { socketRoutes } from "./sockets/routes";
 
@@ -31,6 +34,9 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
       db,
       clock,
       dealing: PRACTICE_DEALING,
+      linking: PRACTICE_LINKING,
+      custody: PRACTICE_CUSTODY,
+      onboarding: PRACTICE_ONBOARDING,
       events,
       keys,
       market: new MarketStore(),

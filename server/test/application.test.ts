@@ -12,15 +12,24 @@ afterAll(() => server.stop());
 
 const draftOf = async (member) => (await member.get("/application")).application;
 const noticesOf = async (member) => (await member.get("/inbox")).items.map(({ notice }) => notice);
-const fetchPhoto = (id: string, token: string) => fetch(`${server.url}/operator/applications/${id}/photo`, { headers: { authorization: `Bearer ${token}` } });
+const fetchPhoto = (id: string, token: string) =>
+  fetch(`${server.url}/operator/applications/${id}/photo`, { headers: { authorization: `Bearer ${token}` } });
 
 describe("a draft", () => {
   test("gathers answers as they are typed, and a refusal names its field and loses nothing", async () => {
     const member = await newcomer(server);
     await member.patch("/application", { familyName: "\ufa19田", familyKana: "かんだ" });
     await member.patch("/application", { birthDate: "平成2年1月2日", postcode: "〒1000001" });
-    expect(await member.send("PATCH", "/application", { birthDate: "2009/1/9" })).toMatchObject({ status: 422, body: { code: "under_age", values: { field: "birthDate" } } });
-    expect((await draftOf(member)).fields).toEqual({ familyName: "\ufa19田", familyKana: "カンダ", birthDate: "1990-01-02", postcode: "100-0001" });
+    expect(await member.send("PATCH", "/application", { birthDate: "2009/1/9" })).toMatchObject({
+      status: 422,
+      body: { code: "under_age", values: { field: "birthDate" } },
+    });
+    expect((await draftOf(member)).fields).toEqual({
+      familyName: "\ufa19田",
+      familyKana: "カンダ",
+      birthDate: "1990-01-02",
+      postcode: "100-0001",
+    });
     expect((await member.send("POST", "/application/submit")).body.code).toBe("application_incomplete");
   });
 
@@ -29,7 +38,12 @@ describe("a draft", () => {
     await member.patch("/application", ANSWERS);
     const whole = await drawnId().jpeg().toBuffer();
     const refusals = [];
-    for (const bytes of [Buffer.from("text"), whole.subarray(0, 9_000), Buffer.alloc(MAX_PHOTO_BYTES + 1), await drawnId().blur(8).jpeg().toBuffer()]) {
+    for (const bytes of [
+      Buffer.from("text"),
+      whole.subarray(0, 9_000),
+      Buffer.alloc(MAX_PHOTO_BYTES + 1),
+      await drawnId().blur(8).jpeg().toBuffer(),
+    ]) {
       refusals.push((await sendPhoto(server, member, bytes)).body.code);
     }
     expect(refusals).toEqual(["photo_not_image", "photo_damaged", "photo_too_heavy", "photo_blurred"]);
@@ -46,14 +60,21 @@ describe("a draft", () => {
     expect((await fetchPhoto(id, OPERATOR_TOKEN)).status).toBe(404);
     expect(await member.post("/application/submit")).toEqual(await member.post("/application/submit"));
     expect((await server.operator.get(`/operator/applications/${id}`)).fields).toEqual(ANSWERS);
-    expect((await member.send("PATCH", "/application", { givenName: "別人" })).body.code).toBe("application_sent");
+    expect((await member.send("PATCH", "/application", { givenName: "別人" })).body.code).toBe(
+      "application_sent",
+    );
   });
 });
 
 test("the answers and photo are stored encrypted, and only the operator gets the photo", async () => {
   const member = await newcomer(server);
   const { id } = await apply(server, member);
-  const stored = await server.context.db.selectFrom("applications").innerJoin("idPhotos", "applicationId", "id").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+  const stored = await server.context.db
+    .selectFrom("applications")
+    .innerJoin("idPhotos", "applicationId", "id")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
   const jpeg = Buffer.from(await (await fetchPhoto(id, OPERATOR_TOKEN)).arrayBuffer());
   expect(await sharp(jpeg).metadata()).toMatchObject({ format: "jpeg", width: 1600 });
   expect(stored.sealedJpeg.includes(jpeg.subarray(0, 32))).toBe(false);
@@ -86,7 +107,12 @@ describe("a decision", () => {
     const member = await newcomer(server);
     const { id, decide } = await apply(server, member);
     await decide({ status: "rejected", reason: "photo_unreadable" });
-    expect(await draftOf(member)).toMatchObject({ status: "rejected", reason: "photo_unreadable", hasPhoto: false, fields: ANSWERS });
+    expect(await draftOf(member)).toMatchObject({
+      status: "rejected",
+      reason: "photo_unreadable",
+      hasPhoto: false,
+      fields: ANSWERS,
+    });
     expect(await noticesOf(member)).toEqual([{ kind: "application_rejected", reason: "photo_unreadable" }]);
     expect((await decide({ status: "approved" })).body.code).toBe("application_decided");
     await apply(server, member);
@@ -97,7 +123,10 @@ describe("a decision", () => {
     const member = await newcomer(server);
     const { decide } = await apply(server, member);
     const linked = await link(member, await brokerLogin(server));
-    expect((await decide({ status: "approved" })).body).toMatchObject({ status: "rejected", reason: "already_customer" });
+    expect((await decide({ status: "approved" })).body).toMatchObject({
+      status: "rejected",
+      reason: "already_customer",
+    });
     expect((await member.get("/me")).link).toEqual(linked);
   });
 
@@ -111,7 +140,12 @@ describe("a decision", () => {
     expect(await noticesOf(member)).toEqual([{ kind: "application_approved", tradesFrom: "2027-01-12" }]);
 
     await member.post("/deposits", withRequestId({ amountYen: 100 }));
-    const buy = () => member.send("POST", "/orders", withRequestId({ code: "F", side: "buy", account: "nisa", amountYen: 100, acceptProspectus: true }));
+    const buy = () =>
+      member.send(
+        "POST",
+        "/orders",
+        withRequestId({ code: "F", side: "buy", account: "nisa", amountYen: 100, acceptProspectus: true }),
+      );
     expect((await buy()).body.code).toBe("trading_not_started");
     await server.moveClock("2027-01-12T09:00:00+09:00");
     expect((await buy()).status).toBe(200);

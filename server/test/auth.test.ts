@@ -7,7 +7,13 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
 
-const signUp = (body: object) => server.visitor.send("POST", "/auth/sign-up", { loginId: randomUUID(), password: PASSWORD, displayName: "A", ...body });
+const signUp = (body: object) =>
+  server.visitor.send("POST", "/auth/sign-up", {
+    loginId: randomUUID(),
+    password: PASSWORD,
+    displayName: "A",
+    ...body,
+  });
 const statusOfMe = async (token: string) => (await server.as(token).send("GET", "/me")).status;
 
 async function signIn(payload: object, remoteAddress = "127.0.0.1") {
@@ -24,15 +30,22 @@ describe("signing up", () => {
 
   test("an ID and a password are the same in either width, and the ID in any case", async () => {
     const { body } = await signUp({ loginId: "Taro@Example.com", password: "Maple-2027" });
-    const again = await signIn({ loginId: " ｔａｒｏ＠ｅｘａｍｐｌｅ．ｃｏｍ　", password: "Ｍａｐｌｅ－２０２７" });
+    const again = await signIn({
+      loginId: " ｔａｒｏ＠ｅｘａｍｐｌｅ．ｃｏｍ　",
+      password: "Ｍａｐｌｅ－２０２７",
+    });
     expect(again.body.user).toEqual(body.user);
     expect((await signIn({ loginId: "taro@example.com", password: "maple-2027" })).status).toBe(401);
   });
 
   test("of five who take one ID at once, one gets it and the rest leave nothing behind", async () => {
-    const replies = await Promise.all([1, 2, 3, 4, 5].map(() => signUp({ loginId: "wanted", displayName: "Rival" })));
+    const replies = await Promise.all(
+      [1, 2, 3, 4, 5].map(() => signUp({ loginId: "wanted", displayName: "Rival" })),
+    );
     expect(replies.filter(({ body }) => body.code === "login_id_taken")).toHaveLength(4);
-    expect(await server.context.db.selectFrom("users").select("id").where("displayName", "=", "Rival").execute()).toHaveLength(1);
+    expect(
+      await server.context.db.selectFrom("users").select("id").where("displayName", "=", "Rival").execute(),
+    ).toHaveLength(1);
   });
 
   test.each([
@@ -43,7 +56,9 @@ describe("signing up", () => {
     [{ loginId: "samesame1", password: "SameSame1" }, "password_guessable"],
     [{ displayName: "\u200b" }, "display_name_invalid"],
     [{ displayName: "𠮷".repeat(21) }, "display_name_invalid"],
-  ])("%j is refused", async (body, code) => expect(await signUp(body)).toMatchObject({ status: 422, body: { code } }));
+  ])("%j is refused", async (body, code) =>
+    expect(await signUp(body)).toMatchObject({ status: 422, body: { code } }),
+  );
 
   test("nobody can choose to be a moderator", async () => {
     expect((await signUp({ role: "moderator" })).body.user.role).toBe("user");
@@ -51,7 +66,12 @@ describe("signing up", () => {
 
   test("only hashes of the password and token are stored", async () => {
     const { userId, token } = await newcomer(server);
-    const stored = await server.context.db.selectFrom("credentials").innerJoin("sessions", "sessions.userId", "credentials.userId").selectAll().where("sessions.userId", "=", userId).executeTakeFirstOrThrow();
+    const stored = await server.context.db
+      .selectFrom("credentials")
+      .innerJoin("sessions", "sessions.userId", "credentials.userId")
+      .selectAll()
+      .where("sessions.userId", "=", userId)
+      .executeTakeFirstOrThrow();
     expect(stored.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
     expect(JSON.stringify(stored)).not.toContain(token);
   });
@@ -59,7 +79,9 @@ describe("signing up", () => {
 
 describe("guessing", () => {
   async function guess(loginId: string, address: string, times: number) {
-    const replies = await Promise.all(Array.from({ length: times }, () => signIn({ loginId, password: "a wrong guess" }, address)));
+    const replies = await Promise.all(
+      Array.from({ length: times }, () => signIn({ loginId, password: "a wrong guess" }, address)),
+    );
     return replies.map(({ body }) => body.code).sort();
   }
 
@@ -80,7 +102,9 @@ describe("guessing", () => {
     const { loginId, deviceKey } = await newcomer(server);
     for (const last of [10, 11, 12, 13, 14]) await guess(loginId, `192.0.2.${last}`, 10);
     expect(await guess(loginId, "192.0.2.15", 1)).toEqual(["too_many_guesses"]);
-    expect((await signIn({ loginId, password: PASSWORD, deviceKey: "made up" }, "192.0.2.10")).status).toBe(429);
+    expect((await signIn({ loginId, password: PASSWORD, deviceKey: "made up" }, "192.0.2.10")).status).toBe(
+      429,
+    );
     expect((await signIn({ loginId, password: PASSWORD, deviceKey }, "192.0.2.10")).status).toBe(200);
     expect((await signIn({ loginId, password: PASSWORD })).status).toBe(200);
   });
@@ -88,7 +112,8 @@ describe("guessing", () => {
   test("a stolen token gets ten tries at the password, and none is a 401", async () => {
     const member = await newcomer(server);
     const statuses = [];
-    for (let tries = 0; tries < 11; tries++) statuses.push((await member.send("POST", "/me/delete", { password: "guess" })).status);
+    for (let tries = 0; tries < 11; tries++)
+      statuses.push((await member.send("POST", "/me/delete", { password: "guess" })).status);
     expect(statuses).toEqual([...Array(10).fill(422), 429]);
   });
 });
@@ -105,7 +130,9 @@ describe("tokens", () => {
     server.context.events.on("signedOut", told);
     await first.post("/auth/sign-out");
     expect([await statusOfMe(first.token), await statusOfMe(second)]).toEqual([401, 200]);
-    await vi.waitFor(() => expect(told).toHaveBeenCalledWith({ userId: first.userId, tokenHash: expect.any(String) }));
+    await vi.waitFor(() =>
+      expect(told).toHaveBeenCalledWith({ userId: first.userId, tokenHash: expect.any(String) }),
+    );
   });
 
   test("signing out everywhere ends all", async () => {
@@ -116,7 +143,8 @@ describe("tokens", () => {
 
   test("a new password ends the other sessions and the old password", async () => {
     const { first, second } = await onTwoPhones();
-    const change = (currentPassword: string) => first.send("POST", "/auth/password", { currentPassword, newPassword: "a newer phrase" });
+    const change = (currentPassword: string) =>
+      first.send("POST", "/auth/password", { currentPassword, newPassword: "a newer phrase" });
     expect((await change("not it")).body.code).toBe("wrong_password");
     await change(PASSWORD);
     expect([await statusOfMe(first.token), await statusOfMe(second)]).toEqual([200, 401]);
@@ -128,7 +156,11 @@ describe("tokens", () => {
     const { token, userId } = await newcomer(server);
     await server.moveClock("2028-01-04T10:00:00+09:00");
     expect(await statusOfMe(token)).toBe(200);
-    await server.context.db.updateTable("sessions").set({ expiresAt: Date.now() }).where("userId", "=", userId).execute();
+    await server.context.db
+      .updateTable("sessions")
+      .set({ expiresAt: Date.now() })
+      .where("userId", "=", userId)
+      .execute();
     expect(await statusOfMe(token)).toBe(401);
   });
 });
@@ -139,6 +171,8 @@ test("a profile edit changes only what it names, and a blank bio is none", async
   await member.patch("/me", { displayName: " こつこつ\n" });
   expect((await member.get("/me")).user).toMatchObject({ displayName: "こつこつ", bio: "毎日100円" });
   expect((await member.send("PATCH", "/me", { bio: "あ".repeat(161) })).body.code).toBe("bio_too_long");
-  expect((await member.send("PATCH", "/me", { bio: "Add me on LINE for guaranteed profit" })).body.code).toBe("profile_unsafe");
+  expect((await member.send("PATCH", "/me", { bio: "Add me on LINE for guaranteed profit" })).body.code).toBe(
+    "profile_unsafe",
+  );
   expect((await member.patch("/me", { bio: "　" })).bio).toBeNull();
 });

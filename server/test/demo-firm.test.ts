@@ -13,7 +13,11 @@ test("the practice firm reviews and approves within a minute, even with the mark
   const { id } = await apply(server, member);
   const statuses = [];
   for (const waitedMs of [0, 16_000, 40_000]) {
-    await server.context.db.updateTable("applications").set({ receivedAt: Date.now() - waitedMs }).where("id", "=", id).execute();
+    await server.context.db
+      .updateTable("applications")
+      .set({ receivedAt: Date.now() - waitedMs })
+      .where("id", "=", id)
+      .execute();
     await runCycle(server.context);
     statuses.push((await member.get("/application/status")).application.status);
   }
@@ -28,5 +32,7 @@ test("the sample login gives each member an account of their own, and the same o
   expect((await link(first, SAMPLE_BROKER_LOGIN)).brokerAccountId).toBe(brokerAccountId);
   const { buyingPowerYen, holdings } = await first.get("/assets");
   expect(buyingPowerYen).toBe(100_000);
-  expect(new Set(holdings.map((holding) => holding.class))).toEqual(new Set(["us_stock", "cn_stock", "bond", "metal"]));
+  expect(new Set(holdings.map((holding) => holding.class))).toEqual(
+    new Set(["us_stock", "cn_stock", "bond", "metal"]),
+  );
 });

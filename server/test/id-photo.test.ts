@@ -4,16 +4,27 @@ import { describe, expect, test } from "vitest";
 import { checkIdPhoto } from "../src/accounts/photo/check";
 import { drawnId } from "./support/id-photo";
 
-const outcomeOf = (bytes: Buffer) => checkIdPhoto(bytes).then(() => "accepted", (error) => error.code ?? error);
-const flat = (background: string, noise?) => sharp({ create: { width: 1600, height: 1200, channels: 3, background, noise } });
+const outcomeOf = (bytes: Buffer) =>
+  checkIdPhoto(bytes).then(
+    () => "accepted",
+    (error) => error.code ?? error,
+  );
+const flat = (background: string, noise?) =>
+  sharp({ create: { width: 1600, height: 1200, channels: 3, background, noise } });
 
 /** With a sensor's grain, added after the lens has had its effect. */
 async function grainy(picture) {
   const grain = await flat("#808080", { type: "gaussian", mean: 128, sigma: 8 }).jpeg().toBuffer();
-  return sharp(await picture.png().toBuffer()).composite([{ input: grain, blend: "overlay" }]).jpeg();
+  return sharp(await picture.png().toBuffer())
+    .composite([{ input: grain, blend: "overlay" }])
+    .jpeg();
 }
 
-const shaken = { width: 25, height: 3, kernel: [...Array(25).fill(0), ...Array(25).fill(1), ...Array(25).fill(0)] };
+const shaken = {
+  width: 25,
+  height: 3,
+  kernel: [...Array(25).fill(0), ...Array(25).fill(1), ...Array(25).fill(0)],
+};
 
 describe("an ID photo", () => {
   test.each([
@@ -41,7 +52,14 @@ describe("an ID photo", () => {
     expect(await outcomeOf(await (await picture()).toBuffer())).toBe(outcome);
   });
 
-  test.each(["", "a text file", "%PDF-1.7", '<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900"/>'])("%j is not an image", async (text) => expect(await outcomeOf(Buffer.from(text))).toBe("photo_not_image"));
+  test.each([
+    "",
+    "a text file",
+    "%PDF-1.7",
+    '<svg xmlns="http://www.w3.org/2000/svg" width="900" height="900"/>',
+  ])("%j is not an image", async (text) =>
+    expect(await outcomeOf(Buffer.from(text))).toBe("photo_not_image"),
+  );
 
   test.each(["jpeg", "png", "webp"] as const)("a %s that is cut short is refused", async (format) => {
     const whole = await drawnId()[format]().toBuffer();
@@ -59,9 +77,18 @@ describe("an ID photo", () => {
   });
 
   test("is turned upright and loses its location", async () => {
-    const located = await drawnId().withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "35/1 41/1 0/1" } }).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    const located = await drawnId()
+      .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "35/1 41/1 0/1" } })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
     expect((await sharp(located).metadata()).exif).toBeDefined();
     const { width, height, exif, xmp } = await sharp(await checkIdPhoto(located)).metadata();
-    expect({ width, height, exif, xmp }).toEqual({ width: 1200, height: 1600, exif: undefined, xmp: undefined });
+    expect({ width, height, exif, xmp }).toEqual({
+      width: 1200,
+      height: 1600,
+      exif: undefined,
+      xmp: undefined,
+    });
   });
 });

@@ -16,7 +16,13 @@ async function saver() {
   await (await apply(server, member)).decide({ status: "approved" });
   await server.moveClock("2027-01-13T10:00:00+09:00");
   await member.post("/deposits", withRequestId({ amountYen: 1_000 }));
-  const plan = { fundCode: "F", amountYen: 100, frequency: "daily", account: "taxable", acceptProspectus: true };
+  const plan = {
+    fundCode: "F",
+    amountYen: 100,
+    frequency: "daily",
+    account: "taxable",
+    acceptProspectus: true,
+  };
   await member.post("/plans", withRequestId(plan));
   const resting = await member.post("/plans", withRequestId(plan));
   await member.post(`/plans/${resting.id}/pause`, { resumeOn: "2027-01-18" });
@@ -33,7 +39,9 @@ test("unlinking pauses plans, and linking again finds the money as it was left",
   await server.moveClock("2027-01-20T22:00:00+09:00");
 
   const ownLogin = { loginId: member.loginId, password: PASSWORD };
-  expect((await (await newcomer(server)).send("POST", "/broker/link", ownLogin)).body.code).toBe("link_failed");
+  expect((await (await newcomer(server)).send("POST", "/broker/link", ownLogin)).body.code).toBe(
+    "link_failed",
+  );
   await link(member, ownLogin);
   expect(await member.get("/assets")).toMatchObject({ totalYen: 1_000, buyingPowerYen: 900 });
   expect((await member.get("/plans")).items).toMatchObject([{ status: "paused" }, { status: "paused" }]);
@@ -60,5 +68,7 @@ test("deleting an account erases the person, cancels plans and keeps the trade r
   expect((await verifyLedger(server.context.db)).problems).toEqual([]);
 
   const namesake = await newcomer(server, member.loginId);
-  expect((await namesake.send("POST", "/broker/link", { loginId: member.loginId, password: PASSWORD })).body.code).toBe("link_failed");
+  expect(
+    (await namesake.send("POST", "/broker/link", { loginId: member.loginId, password: PASSWORD })).body.code,
+  ).toBe("link_failed");
 });

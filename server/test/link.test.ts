@@ -15,13 +15,19 @@ async function begun(login?) {
     member,
     consentId,
     consentUrl,
-    outcome: async () => [(await member.get(`/broker/consents/${consentId}`)).status, (await member.get("/me")).link?.status],
+    outcome: async () => [
+      (await member.get(`/broker/consents/${consentId}`)).status,
+      (await member.get("/me")).link?.status,
+    ],
   };
 }
 
 describe("consent", () => {
   test("links the account with its cash, and not before it is given", async () => {
-    const { member, consentId, consentUrl, outcome } = await begun({ ...(await brokerLogin(server, { cashYen: 10_000 })), language: "en" });
+    const { member, consentId, consentUrl, outcome } = await begun({
+      ...(await brokerLogin(server, { cashYen: 10_000 })),
+      language: "en",
+    });
     expect(await (await fetch(consentUrl)).text()).toContain("This is a practice firm");
     await fetch(`${server.url}/broker/consents/${consentId}/return`);
     expect(await outcome()).toEqual(["waiting", undefined]);
@@ -32,7 +38,10 @@ describe("consent", () => {
 
   test("a wrong password and an unknown ID get the same message, which is no 401, ten times", async () => {
     const [member, login] = [await newcomer(server), await brokerLogin(server)];
-    const failed = { status: 422, body: { code: "link_failed", error: "Could not link; check your ID or try later" } };
+    const failed = {
+      status: 422,
+      body: { code: "link_failed", error: "Could not link; check your ID or try later" },
+    };
     expect(await member.send("POST", "/broker/link", { ...login, loginId: "unknown" })).toEqual(failed);
     expect(await member.send("POST", "/broker/link", SAMPLE_BROKER_LOGIN)).toEqual(failed);
     for (let tries = 0; tries < 10; tries++) {
@@ -69,7 +78,11 @@ describe("consent", () => {
 
   test("expires, and ends with its session", async () => {
     const late = await begun();
-    await server.context.db.updateTable("consents").set({ expiresAt: Date.now() }).where("id", "=", late.consentId).execute();
+    await server.context.db
+      .updateTable("consents")
+      .set({ expiresAt: Date.now() })
+      .where("id", "=", late.consentId)
+      .execute();
     await answerConsent(late.consentUrl);
     expect(await late.outcome()).toEqual(["failed", undefined]);
 
@@ -82,8 +95,13 @@ describe("consent", () => {
     const login = await brokerLogin(server);
     const rivals = [await begun(login), await begun(login)];
     await Promise.all(rivals.map(({ consentUrl }) => answerConsent(consentUrl)));
-    expect((await Promise.all(rivals.map(({ outcome }) => outcome()))).sort()).toEqual([["failed", undefined], ["linked", "active"]]);
-    expect((await (await newcomer(server)).send("POST", "/broker/link", login)).body.code).toBe("account_taken");
+    expect((await Promise.all(rivals.map(({ outcome }) => outcome()))).sort()).toEqual([
+      ["failed", undefined],
+      ["linked", "active"],
+    ]);
+    expect((await (await newcomer(server)).send("POST", "/broker/link", login)).body.code).toBe(
+      "account_taken",
+    );
   });
 });
 
@@ -93,10 +111,15 @@ test("an expired link answers 409 to trading, still shows the assets, and is ren
   const deposit = () => member.send("POST", "/deposits", withRequestId({ amountYen: 100 }));
   await server.operator.post(`/operator/members/${member.userId}/expire-link`);
 
-  expect(await deposit()).toEqual({ status: 409, body: { error: "Re-link account", code: "link_expired", status: "expired" } });
+  expect(await deposit()).toEqual({
+    status: 409,
+    body: { error: "Re-link account", code: "link_expired", status: "expired" },
+  });
   expect((await member.get("/assets")).totalYen).toBe(500);
   expect((await member.get("/inbox")).items.map(({ notice }) => notice)).toEqual([{ kind: "link_expired" }]);
-  expect((await member.send("POST", "/broker/link", await brokerLogin(server))).body.code).toBe("already_linked");
+  expect((await member.send("POST", "/broker/link", await brokerLogin(server))).body.code).toBe(
+    "already_linked",
+  );
   expect(await link(member, login)).toMatchObject({ brokerAccountId, status: "active" });
   expect((await deposit()).body.buyingPowerYen).toBe(600);
 });

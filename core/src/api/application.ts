@@ -7,7 +7,13 @@ export const MAX_PHOTO_BYTES = 15_000_000;
 export const MAX_PHOTO_PIXELS = 52_000_000;
 
 const StatusSchema = z.enum(["draft", "submitted", "under_review", "approved", "rejected"]);
-export const RejectionSchema = z.enum(["photo_unreadable", "details_mismatch", "document_not_accepted", "already_customer", "not_eligible"]);
+export const RejectionSchema = z.enum([
+  "photo_unreadable",
+  "details_mismatch",
+  "document_not_accepted",
+  "already_customer",
+  "not_eligible",
+]);
 export type Rejection = z.infer<typeof RejectionSchema>;
 
 export const ApplicationSchema = z.object({

@@ -76,7 +76,10 @@ export const createPracticeLogin = endpoint({
     holdings: z
       .array(PracticeHoldingSchema)
       .max(100)
-      .refine((holdings) => new Set(holdings.map(({ code }) => code)).size === holdings.length, "List each code once")
+      .refine(
+        (holdings) => new Set(holdings.map(({ code }) => code)).size === holdings.length,
+        "List each code once",
+      )
       .default([]),
   }),
   response: z.object({ brokerAccountId: z.string() }),

@@ -10,7 +10,16 @@ const OLDEST_AGE = 120;
 const MAX_NAME_CHARACTERS = 50;
 const MAX_ADDRESS_CHARACTERS = 120;
 
-export const OCCUPATIONS = ["employee", "public_servant", "self_employed", "part_time", "homemaker", "student", "not_working", "other"] as const;
+export const OCCUPATIONS = [
+  "employee",
+  "public_servant",
+  "self_employed",
+  "part_time",
+  "homemaker",
+  "student",
+  "not_working",
+  "other",
+] as const;
 export const EXPERIENCES = ["none", "under_1_year", "1_to_3_years", "over_3_years"] as const;
 
 /** A complete application, as it is stored. */
@@ -46,7 +55,9 @@ export type Step = keyof typeof STEP_FIELDS;
 export const STEPS = Object.keys(STEP_FIELDS) as Step[];
 
 export function firstOpenStep(answers: Partial<Answers>, hasPhoto: boolean): Step | undefined {
-  return STEPS.find((step) => (step === "photo" ? !hasPhoto : STEP_FIELDS[step].some((field) => answers[field] === undefined)));
+  return STEPS.find((step) =>
+    step === "photo" ? !hasPhoto : STEP_FIELDS[step].some((field) => answers[field] === undefined),
+  );
 }
 
 /** Someone born on 29 February is a year older on 1 March. */
@@ -59,7 +70,8 @@ function readWith(read: (typed: string) => string | null, code: RefusalCode): z.
 }
 
 // A legal name or address is only trimmed: normalising would change some kanji.
-const lineOf = (maxCharacters: number) => (typed: string) => (textProblem(typed, maxCharacters) ? null : tidyLine(typed));
+const lineOf = (maxCharacters: number) => (typed: string) =>
+  textProblem(typed, maxCharacters) ? null : tidyLine(typed);
 
 type AnswerRules = z.ZodObject<{ [Field in keyof Answers]: z.ZodType<Answers[Field], Answers[Field]> }>;
 
@@ -78,7 +90,10 @@ export function answerRules(today: Day): AnswerRules {
     }, "birth_date_invalid").pipe(z.string().refine((day) => ageOn(today, day) >= ADULT_AGE, "under_age")),
     postcode: readWith(readPostcode, "postcode_invalid"),
     address: readWith(lineOf(MAX_ADDRESS_CHARACTERS), "address_invalid"),
-    building: readWith((typed) => (tidyLine(typed) === "" ? "" : lineOf(MAX_ADDRESS_CHARACTERS)(typed)), "building_too_long"),
+    building: readWith(
+      (typed) => (tidyLine(typed) === "" ? "" : lineOf(MAX_ADDRESS_CHARACTERS)(typed)),
+      "building_too_long",
+    ),
     phone: readWith(readPhone, "phone_invalid"),
     occupation: z.enum(OCCUPATIONS, "choice_required"),
     experience: z.enum(EXPERIENCES, "choice_required"),

@@ -18,5 +18,7 @@ export function readPhone(typed: string): string | null {
 /** Full-width katakana, from kana of either kind and width. */
 export function readKana(typed: string): string | null {
   const folded = typed.normalize("NFKC").trim().replace(/\s+/g, " ");
-  return /^[ぁ-ゖァ-ヺ][ぁ-ゖァ-ヺー・ ]*$/.test(folded) ? folded.replace(/[ぁ-ゖ]+/g, (run) => toKatakana(run)) : null;
+  return /^[ぁ-ゖァ-ヺ][ぁ-ゖァ-ヺー・ ]*$/.test(folded)
+    ? folded.replace(/[ぁ-ゖ]+/g, (run) => toKatakana(run))
+    : null;
 }

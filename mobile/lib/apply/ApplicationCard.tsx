@@ -45,7 +45,9 @@ export function ApplicationCard({ style }: { style?: StyleProp<ViewStyle> }): Re
           ? t(`reason.${reason ?? "not_eligible"}`)
           : t(`text.${status}`, { day: link ? dates.weekdayAndDay(link.tradesFrom) : "" })}
       </Text>
-      {link?.nisaFromYear && !link.nisaOpen ? <Text tone="second">{t("nisaFrom", { year: link.nisaFromYear })}</Text> : null}
+      {link?.nisaFromYear && !link.nisaOpen ? (
+        <Text tone="second">{t("nisaFrom", { year: link.nisaFromYear })}</Text>
+      ) : null}
       <NextStep application={application} />
     </Card>
   );
@@ -60,7 +62,9 @@ function NextStep({ application: { status, reason } }: { application: Applicatio
   if (status === "draft") return offer(t("resume"), "/apply");
   if (status === "approved") return offer(t("deposit"), "/deposit");
   if (status !== "rejected" || reason === "not_eligible") return null;
-  return reason === "already_customer" ? offer(session("linkAccount"), "/link") : offer(t("reapply"), "/apply");
+  return reason === "already_customer"
+    ? offer(session("linkAccount"), "/link")
+    : offer(t("reapply"), "/apply");
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,9 @@ export function ApplicationSteps({ draft }: { draft: DetailedApplication | null 
   const form = useDraftForm(draft);
   const { dirtyFields } = useFormState({ control: form.control });
   const submission = useApiMutation(submitApplication, { onSuccess: () => router.dismissTo("/") });
-  const [page, setPage] = useState<Page>(() => firstOpenStep(draft?.fields ?? {}, draft?.hasPhoto ?? false) ?? "review");
+  const [page, setPage] = useState<Page>(
+    () => firstOpenStep(draft?.fields ?? {}, draft?.hasPhoto ?? false) ?? "review",
+  );
   const [correcting, setCorrecting] = useState(false);
   const index = PAGES.indexOf(page);
   const error = page === "review" ? submission.error : form.error;

@@ -18,22 +18,47 @@ export function PhotoStep({ hasPhoto }: { hasPhoto: boolean }): ReactNode {
   const disabled = !useOnline() || checking;
   return (
     <>
-      {problem ? <Banner kind="warning" text={problem} /> : practice && !hasPhoto && <Banner text={t("practicePhoto")} />}
+      {problem ? (
+        <Banner kind="warning" text={problem} />
+      ) : (
+        practice && !hasPhoto && <Banner text={t("practicePhoto")} />
+      )}
       <View style={[styles.frame, !hasPhoto && styles.empty, { borderColor: palette.edge }]}>
         {checking ? (
           <ActivityIndicator aria-hidden color={palette.quiet} />
         ) : uri ? (
-          <Image source={{ uri }} accessibilityLabel={t("step.photo")} resizeMode="contain" style={styles.photo} />
+          <Image
+            source={{ uri }}
+            accessibilityLabel={t("step.photo")}
+            resizeMode="contain"
+            style={styles.photo}
+          />
         ) : (
-          <Icon name={hasPhoto ? "check-circle" : "credit-card"} size={40} tone={hasPhoto ? "accent" : "quiet"} />
+          <Icon
+            name={hasPhoto ? "check-circle" : "credit-card"}
+            size={40}
+            tone={hasPhoto ? "accent" : "quiet"}
+          />
         )}
         <Text variant="label" tone={hasPhoto ? "accent" : "second"} align="center" aria-live="polite">
           {t(checking ? "checkingPhoto" : hasPhoto ? "photoSaved" : "photoTips")}
         </Text>
       </View>
       <View style={styles.buttons}>
-        <Button kind="outline" icon="camera" label={t("takePhoto")} disabled={disabled} onPress={() => void pick("camera")} />
-        <Button kind="outline" icon="image" label={t("choosePhoto")} disabled={disabled} onPress={() => void pick("library")} />
+        <Button
+          kind="outline"
+          icon="camera"
+          label={t("takePhoto")}
+          disabled={disabled}
+          onPress={() => void pick("camera")}
+        />
+        <Button
+          kind="outline"
+          icon="image"
+          label={t("choosePhoto")}
+          disabled={disabled}
+          onPress={() => void pick("library")}
+        />
       </View>
       <Text variant="caption" tone="quiet">
         {t("photoPrivate")}

@@ -1,4 +1,10 @@
-import { type Answers, EXPERIENCES, OCCUPATIONS, type Step, STEP_FIELDS } from "@kotsubu/core/application/answers";
+import {
+  type Answers,
+  EXPERIENCES,
+  OCCUPATIONS,
+  type Step,
+  STEP_FIELDS,
+} from "@kotsubu/core/application/answers";
 import { yearOf } from "@kotsubu/core/calendar/day";
 import { firstNisaYear } from "@kotsubu/core/nisa/limits";
 import { readDate } from "@kotsubu/core/text/date";
@@ -77,7 +83,10 @@ export function StepFields({ step, control, onDone }: StepFieldsProps): ReactNod
   );
 }
 
-interface ChoiceFieldProps extends Pick<ComponentProps<typeof Choices<string | boolean>>, "label" | "options"> {
+interface ChoiceFieldProps extends Pick<
+  ComponentProps<typeof Choices<string | boolean>>,
+  "label" | "options"
+> {
   control: Control<Answers>;
   name: keyof Answers;
 }

@@ -59,14 +59,16 @@ export const useApplyStrings = defineStrings({
     withoutNisa: "Taxable account only",
     nisaLater: "NISA needs you to be 18 on 1 January, so yours would start in January {{year}}.",
     practiceDetails: "This is a practice account, so made-up details are fine.",
-    practicePhoto: "This is a practice account, so do not use your real ID. Any printed card or page will do.",
+    practicePhoto:
+      "This is a practice account, so do not use your real ID. Any printed card or page will do.",
     photoTips: "Lay it flat in good light, with all four corners in view.",
     photoSaved: "Photo saved",
     photoPrivate: "It is stored encrypted, without its location. Only the firm's reviewers see it.",
     checkingPhoto: "Checking the photo",
     takePhoto: "Take a photo",
     choosePhoto: "Choose a photo",
-    cameraDenied: "Kotsubu is not allowed to use the camera. Allow it in your phone's settings, or choose a photo.",
+    cameraDenied:
+      "Kotsubu is not allowed to use the camera. Allow it in your phone's settings, or choose a photo.",
     pickFailed: "Could not get a photo. Try again, or try the other button.",
     submit: "Submit application",
     haveAccount: "You already have an account",

@@ -11,7 +11,11 @@ export function isAwaitingDecision(application: Application | null | undefined):
 export function useCurrentApplication(): Application | null {
   const { today } = useService();
   const { user, link } = useSession();
-  const { data } = useApi(getApplicationStatus, {}, { enabled: user !== undefined && (!link || today < link.tradesFrom) });
+  const { data } = useApi(
+    getApplicationStatus,
+    {},
+    { enabled: user !== undefined && (!link || today < link.tradesFrom) },
+  );
   const application = data?.application;
   if (!application) return null;
   if (application.status === "approved") return link && today < link.tradesFrom ? application : null;

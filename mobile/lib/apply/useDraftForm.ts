@@ -1,5 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type DetailedApplication, getApplication, getApplicationStatus, saveAnswers } from "@kotsubu/core/api/application";
+import {
+  type DetailedApplication,
+  getApplication,
+  getApplicationStatus,
+  saveAnswers,
+} from "@kotsubu/core/api/application";
 import { answerRules, type Answers } from "@kotsubu/core/application/answers";
 import { type Control, useForm } from "react-hook-form";
 import type { ApiError } from "@/lib/api/ApiError";
@@ -7,7 +12,17 @@ import { queryClient, queryKeyOf } from "@/lib/api/cache";
 import { useApiMutation } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
 
-const BLANK = { familyName: "", givenName: "", familyKana: "", givenKana: "", birthDate: "", postcode: "", address: "", building: "", phone: "" };
+const BLANK = {
+  familyName: "",
+  givenName: "",
+  familyKana: "",
+  givenKana: "",
+  birthDate: "",
+  postcode: "",
+  address: "",
+  building: "",
+  phone: "",
+};
 
 interface DraftForm {
   control: Control<Answers>;

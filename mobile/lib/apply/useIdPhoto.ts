@@ -47,7 +47,8 @@ export function useIdPhoto(): IdPhoto {
   }
 
   async function pick(source: "camera" | "library"): Promise<void> {
-    if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return setProblem(t("cameraDenied"));
+    if (source === "camera" && !(await requestCameraPermissionsAsync()).granted)
+      return setProblem(t("cameraDenied"));
     const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
     const picked = await launch(PICKER).catch(() => setProblem(t("pickFailed")));
     const asset = picked?.assets?.[0];

@@ -6,7 +6,10 @@ import { Gauge } from "./Gauge";
 import { Screen, type ScreenProps } from "./Screen";
 import { Text } from "./Text";
 
-interface StepScreenProps extends Pick<ScreenProps, "children" | "footer" | "back" | "onBack" | "headerRight" | "testID"> {
+interface StepScreenProps extends Pick<
+  ScreenProps,
+  "children" | "footer" | "back" | "onBack" | "headerRight" | "testID"
+> {
   question: string;
   why?: string;
   /** From 1. Leave both out for a form of one step. */

@@ -62,13 +62,26 @@ export function BrokerLoginForm({ loginId, problem, busy, onSubmit }: BrokerLogi
         returnKeyType="next"
         onSubmitEditing={() => setFocus("password")}
       />
-      <FormField control={control} name="password" label={t("password")} secureTextEntry autoComplete="off" returnKeyType="go" onSubmitEditing={submit} />
+      <FormField
+        control={control}
+        name="password"
+        label={t("password")}
+        secureTextEntry
+        autoComplete="off"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
       {practice && (
         <Text variant="caption" tone="quiet">
           {t("openedHere")}
         </Text>
       )}
-      {demo && <Banner text={t("sample")} action={{ label: t("useSample"), onPress: () => reset(SAMPLE_BROKER_LOGIN) }} />}
+      {demo && (
+        <Banner
+          text={t("sample")}
+          action={{ label: t("useSample"), onPress: () => reset(SAMPLE_BROKER_LOGIN) }}
+        />
+      )}
       {!holder && <Button kind="quiet" label={t("openInstead")} onPress={() => router.replace("/apply")} />}
     </StepScreen>
   );

@@ -19,7 +19,11 @@ interface ConsentStepProps {
 /** Shows the firm's page. The outcome is asked of our server, and never taken from the page. */
 export function ConsentStep({ consentId, consentUrl, onCancel, onFailed }: ConsentStepProps): ReactNode {
   const t = useLinkStrings();
-  const { data, isError, refetch } = useApi(getConsent, { params: { id: consentId } }, { saved: false, refetchInterval: POLL_MS });
+  const { data, isError, refetch } = useApi(
+    getConsent,
+    { params: { id: consentId } },
+    { saved: false, refetchInterval: POLL_MS },
+  );
   const failed = isError || data?.status === "failed";
   const linked = data?.status === "linked";
 

@@ -52,7 +52,11 @@ function LinkSteps(): ReactNode {
   if (trader) {
     return (
       <Screen back="none" footer={<Button label={common("done")} onPress={goBack} />}>
-        <EmptyState icon="check" title={t("linked")} text={t("accountNumber", { number: link?.brokerAccountId })} />
+        <EmptyState
+          icon="check"
+          title={t("linked")}
+          text={t("accountNumber", { number: link?.brokerAccountId })}
+        />
       </Screen>
     );
   }

@@ -8,7 +8,14 @@ import { eraseMember } from "../community/erase";
 import { route } from "../http/route";
 import { revokeLink, stopPlans } from "./link/unlink";
 
-const PERSONAL_TABLES = ["sessions", "credentials", "applications"] as const;
+const PERSONAL_TABLES = [
+  "sessions",
+  "credentials",
+  "applications",
+  "favourites",
+  "alertSettings",
+  "alertEvents",
+] as const;
 
 /** The member's row stays, blank, so that the trade records still lead to an ID. */
 export function deleteMemberRoute(app: FastifyInstance): void {
@@ -22,9 +29,14 @@ export function deleteMemberRoute(app: FastifyInstance): void {
     const announce = await db.transaction().execute(async (trx) => {
       await lockMember(trx, member.id);
       await revokeLink(trx, member.id, now);
-      for (const table of PERSONAL_TABLES) await trx.deleteFrom(table).where("userId", "=", member.id).execute();
-      await trx.updateTable("users").set({ displayName: "", bio: null, role: "user", deletedAt: now }).where("id", "=", member.id).execute();
-      return eraseMember(trx, member.id, now);
+      for (const table of PERSONAL_TABLES)
+        await trx.deleteFrom(table).where("userId", "=", member.id).execute();
+      await trx
+        .updateTable("users")
+        .set({ displayName: "", bio: null, role: "user", deletedAt: now })
+        .where("id", "=", member.id)
+        .execute();
+      return eraseMember(trx, member.id);
     });
     await events.publish("signedOut", { userId: member.id });
     await announce(events);

@@ -15,7 +15,11 @@ export async function linkAccount(db: Db, userId: string, accountId: number, now
     .values({ userId, accountId, ...link })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const own = await db.selectFrom("brokerLinks").select("accountId").where("userId", "=", userId).executeTakeFirst();
+  const own = await db
+    .selectFrom("brokerLinks")
+    .select("accountId")
+    .where("userId", "=", userId)
+    .executeTakeFirst();
   if (!own) throw new Refusal("account_taken");
   if (own.accountId !== accountId) throw new Refusal("already_linked");
   await db.updateTable("brokerLinks").set(link).where("userId", "=", userId).execute();

@@ -56,9 +56,9 @@ export function authRoutes(app: FastifyInstance): void {
   });
 
   route(app, signIn, async ({ body: { loginId, password, deviceKey }, request }) => {
- const address = networkOf(request.ip);
- return signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address);
-});
+    const address = networkOf(request.ip);
+    return signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address);
+  });
 
   route(app, signOut, async ({ member }) => {
     await revokeTokens(context, member.id, member.tokenHash);

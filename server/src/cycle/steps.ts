@@ -1,4 +1,6 @@
+import { collectVerdicts } from "../accounts/application/decide";
+import { valueOutsideHoldingsDaily } from "../accounts/link/outside";
 import type { Context } from "../context";
 
 /** Work that falls due with time, apart from the accounts' own. Each can be repeated, and run by several servers at once. */
-export const CYCLE_STEPS: ((context: Context) => Promise<void>)[] = [];
+export const CYCLE_STEPS: ((context: Context) => Promise<void>)[] = [collectVerdicts, valueOutsideHoldingsDaily];

@@ -14,7 +14,10 @@ export interface ConsentRequest {
 /** The firm's part in linking an account. */
 export interface Linking {
   /** The ledger account that this login opens, or null. The password must be neither kept nor logged. */
-  signIn(context: Context, login: { userId: string; loginId: string; password: string }): Promise<number | null>;
+  signIn(
+    context: Context,
+    login: { userId: string; loginId: string; password: string },
+  ): Promise<number | null>;
   /** The path, on this server's origin, of the page that asks for consent. */
   askConsent(trx: Db, request: ConsentRequest): Promise<string>;
   /** The account that the holder agreed to link; otherwise whether they refused or have yet to answer. */

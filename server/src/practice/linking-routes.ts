@@ -1,6 +1,11 @@
 import { hash } from "node:crypto";
 import formbody from "@fastify/formbody";
-import { answerPracticeConsent, createPracticeLogin, showPracticeConsent, type Look } from "@kotsubu/core/api/link";
+import {
+  answerPracticeConsent,
+  createPracticeLogin,
+  showPracticeConsent,
+  type Look,
+} from "@kotsubu/core/api/link";
 import { loginIdRefusal } from "@kotsubu/core/members/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance, FastifyReply } from "fastify";
@@ -14,7 +19,11 @@ const WORDS = {
   en: {
     title: "Link this account to Kotsubu?",
     firm: "Practice Securities, account",
-    rights: ["See its balances, holdings and history", "Place your orders and run your plans", "Make the deposits and withdrawals that you ask for"],
+    rights: [
+      "See its balances, holdings and history",
+      "Place your orders and run your plans",
+      "Make the deposits and withdrawals that you ask for",
+    ],
     note: "This is a practice firm, and no real money is involved. You can unlink in Settings at any time.",
     allow: "Allow",
     deny: "Do not allow",
@@ -48,9 +57,16 @@ export async function practiceLinkingRoutes(app: FastifyInstance): Promise<void>
   });
 
   route(app, showPracticeConsent, async ({ params, query, reply }) => {
-    const ticket = await db.selectFrom("practiceConsents").selectAll().where("ticketHash", "=", hash("sha256", params.ticket)).executeTakeFirst();
-    const isOpen = ticket?.allowed === null && (await readConsent(db, ticket.consentId))?.status === "waiting";
-    return isOpen ? renderConsent(reply, query, ticket.accountId) : renderOutcome(reply.status(404), query, "failed");
+    const ticket = await db
+      .selectFrom("practiceConsents")
+      .selectAll()
+      .where("ticketHash", "=", hash("sha256", params.ticket))
+      .executeTakeFirst();
+    const isOpen =
+      ticket?.allowed === null && (await readConsent(db, ticket.consentId))?.status === "waiting";
+    return isOpen
+      ? renderConsent(reply, query, ticket.accountId)
+      : renderOutcome(reply.status(404), query, "failed");
   });
 
   // In a scope of its own, so that no other route reads a browser's forms.

@@ -8,12 +8,19 @@ export const PRACTICE_LINKING: Linking = {
 
   async askConsent(trx, { look, ...request }) {
     const ticket = randomBytes(32).toString("base64url");
-    await trx.insertInto("practiceConsents").values({ ticketHash: hash("sha256", ticket), ...request }).execute();
+    await trx
+      .insertInto("practiceConsents")
+      .values({ ticketHash: hash("sha256", ticket), ...request })
+      .execute();
     return `${showPracticeConsent.path.replace(":ticket", ticket)}?${new URLSearchParams(look)}`;
   },
 
   async consentOutcome(trx, consentId) {
-    const { accountId, allowed } = await trx.selectFrom("practiceConsents").selectAll().where("consentId", "=", consentId).executeTakeFirstOrThrow();
+    const { accountId, allowed } = await trx
+      .selectFrom("practiceConsents")
+      .selectAll()
+      .where("consentId", "=", consentId)
+      .executeTakeFirstOrThrow();
     if (allowed === null) return "waiting";
     return allowed ? { accountId } : "refused";
   },

@@ -38,18 +38,29 @@ export async function openPracticeLogin(context: Context, login: PracticeLogin):
     const id = await openAccount(trx, terms, now);
     await trx
       .insertInto("practiceLogins")
-      .values({ loginId: foldLoginId(login.loginId), passwordHash, accountId: id, holdings: JSON.stringify(login.holdings), drifts: login.drifts ?? false })
+      .values({
+        loginId: foldLoginId(login.loginId),
+        passwordHash,
+        accountId: id,
+        holdings: JSON.stringify(login.holdings),
+        drifts: login.drifts ?? false,
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returning("accountId")
       .executeTakeFirstOrThrow(() => new Refusal("login_id_taken"));
     return id;
   });
-  if (login.cashYen > 0) await changeAccount(context, accountId, {}, (book) => depositCash(book, login.cashYen));
+  if (login.cashYen > 0)
+    await changeAccount(context, accountId, {}, (book) => depositCash(book, login.cashYen));
   return accountId;
 }
 
 function keyOfLogin(db: Db, loginId: string): Promise<Key | undefined> {
-  return db.selectFrom("practiceLogins").select(["accountId", "passwordHash"]).where("loginId", "=", loginId).executeTakeFirst();
+  return db
+    .selectFrom("practiceLogins")
+    .select(["accountId", "passwordHash"])
+    .where("loginId", "=", loginId)
+    .executeTakeFirst();
 }
 
 /** An account opened in the app has no login of its own: its holder's Kotsubu login opens it, for them alone. */
@@ -68,15 +79,26 @@ async function keyOfOwnAccount(db: Db, userId: string, loginId: string): Promise
 /** Kept under a password that nobody knows, so that only this member reaches it. */
 async function sampleAccountOf(context: Context, userId: string): Promise<number> {
   const loginId = `${SAMPLE_BROKER_LOGIN.loginId}/${userId}`;
-  const sample = { loginId, password: randomUUID(), cashYen: SAMPLE_CASH_YEN, nisaOpen: true, holdings: SAMPLE_HOLDINGS, drifts: true };
+  const sample = {
+    loginId,
+    password: randomUUID(),
+    cashYen: SAMPLE_CASH_YEN,
+    nisaOpen: true,
+    holdings: SAMPLE_HOLDINGS,
+    drifts: true,
+  };
   return (await keyOfLogin(context.db, loginId))?.accountId ?? openPracticeLogin(context, sample);
 }
 
 export const signInAtPracticeFirm: Linking["signIn"] = async (context, { userId, password, ...typed }) => {
   const loginId = foldLoginId(typed.loginId);
-  const isSample = loginId === SAMPLE_BROKER_LOGIN.loginId && foldPassword(password) === SAMPLE_BROKER_LOGIN.password;
+  const isSample =
+    loginId === SAMPLE_BROKER_LOGIN.loginId && foldPassword(password) === SAMPLE_BROKER_LOGIN.password;
   if (context.demo && isSample) return sampleAccountOf(context, userId);
-  for (const key of [await keyOfLogin(context.db, loginId), await keyOfOwnAccount(context.db, userId, loginId)]) {
+  for (const key of [
+    await keyOfLogin(context.db, loginId),
+    await keyOfOwnAccount(context.db, userId, loginId),
+  ]) {
     if (await passwordMatches(key?.passwordHash, password)) return key!.accountId;
   }
   return null;

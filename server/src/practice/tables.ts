@@ -10,5 +10,11 @@ export interface PracticeTables {
     /** Whether the holdings' values move from day to day, as the demo's do. */
     drifts: boolean;
   };
-  practiceConsents: { ticketHash: string; consentId: string; accountId: number; returnPath: string; allowed: boolean | null };
+  practiceConsents: {
+    ticketHash: string;
+    consentId: string;
+    accountId: number;
+    returnPath: string;
+    allowed: boolean | null;
+  };
 }

@@ -21,8 +21,18 @@ export const ANSWERS = {
 
 /** A member with a password and no account. */
 export async function newcomer(server: TestServer, loginId: string = randomUUID()) {
-  const reply = await server.visitor.post("/auth/sign-up", { loginId, password: PASSWORD, displayName: "Newcomer" });
-  return { ...server.as(reply.token), loginId, token: reply.token, userId: reply.user.id, deviceKey: reply.deviceKey };
+  const reply = await server.visitor.post("/auth/sign-up", {
+    loginId,
+    password: PASSWORD,
+    displayName: "Newcomer",
+  });
+  return {
+    ...server.as(reply.token),
+    loginId,
+    token: reply.token,
+    userId: reply.user.id,
+    deviceKey: reply.deviceKey,
+  };
 }
 export type Newcomer = Awaited<ReturnType<typeof newcomer>>;
 
@@ -45,7 +55,11 @@ export async function link(member: Newcomer, login: { loginId: string; password:
 export async function sendPhoto(server: TestServer, member: { token: string }, bytes: Uint8Array) {
   const body = new FormData();
   body.append("photo", new Blob([bytes]), "id.jpg");
-  const response = await fetch(`${server.url}/application/photo`, { method: "PUT", headers: { authorization: `Bearer ${member.token}` }, body });
+  const response = await fetch(`${server.url}/application/photo`, {
+    method: "PUT",
+    headers: { authorization: `Bearer ${member.token}` },
+    body,
+  });
   return { status: response.status, body: await response.json() };
 }
 
@@ -59,5 +73,9 @@ export async function completeDraft(server: TestServer, member: Newcomer, answer
 export async function apply(server: TestServer, member: Newcomer, answers = {}) {
   await completeDraft(server, member, answers);
   const { id } = await member.post("/application/submit");
-  return { id, decide: (verdict: object) => server.operator.send("POST", `/operator/applications/${id}/decision`, verdict) };
+  return {
+    id,
+    decide: (verdict: object) =>
+      server.operator.send("POST", `/operator/applications/${id}/decision`, verdict),
+  };
 }

@@ -1,12 +1,23 @@
 import sharp from "sharp";
 
-const LINES = ["NAME   SAMPLE HANAKO", "BORN   1990-01-02", "1-1 CHIYODA, CHIYODA-KU, TOKYO", "VALID UNTIL 2031-02-02", "No. 0123 4567 8900", "SPECIMEN - NOT A REAL DOCUMENT"];
+const LINES = [
+  "NAME   SAMPLE HANAKO",
+  "BORN   1990-01-02",
+  "1-1 CHIYODA, CHIYODA-KU, TOKYO",
+  "VALID UNTIL 2031-02-02",
+  "No. 0123 4567 8900",
+  "SPECIMEN - NOT A REAL DOCUMENT",
+];
 
 /** Letters as strokes, so that the picture is the same whatever fonts a machine has. */
 function lettering(text: string, x: number, y: number) {
   const strokes = ["v28", "m18 0v28", "h18", "m0 14h18", "m0 28h18", "l18 28", "m18 0l-18 28"];
   return [...text]
-    .map((letter, place) => (letter === " " ? [] : strokes.filter((_, bit) => (letter.charCodeAt(0) >> bit) & 1)).map((stroke) => `M${x + place * 27} ${y}${stroke}`).join(""))
+    .map((letter, place) =>
+      (letter === " " ? [] : strokes.filter((_, bit) => (letter.charCodeAt(0) >> bit) & 1))
+        .map((stroke) => `M${x + place * 27} ${y}${stroke}`)
+        .join(""),
+    )
     .join("");
 }
 

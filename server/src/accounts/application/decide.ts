@@ -9,7 +9,14 @@ import type { Db } from "../../db/database";
 import { addNotices } from "../../inbox/notices";
 import { openAccount } from "../../ledger/open";
 import { linkAccount, readLink } from "../links";
-import { answersOf, applicationOf, AWAITING_DECISION, forgetPhoto, updateApplication, type ApplicationRow } from "./store";
+import {
+  answersOf,
+  applicationOf,
+  AWAITING_DECISION,
+  forgetPhoto,
+  updateApplication,
+  type ApplicationRow,
+} from "./store";
 
 /** A draft is the member's own business, so staff cannot find one. */
 export function sentApplication(db: Db, id: string): Promise<ApplicationRow> {
@@ -22,7 +29,11 @@ export function sentApplication(db: Db, id: string): Promise<ApplicationRow> {
 }
 
 /** Gives the first day of trading. */
-async function openLinkedAccount({ keys, clock, market }: Context, trx: Db, row: ApplicationRow): Promise<Day> {
+async function openLinkedAccount(
+  { keys, clock, market }: Context,
+  trx: Db,
+  row: ApplicationRow,
+): Promise<Day> {
   const now = clock.now();
   const { birthDate, wantsNisa } = answersOf(keys, row);
   const tradesFrom = market.calendar.shift(dayOf(now), 1);
@@ -31,7 +42,12 @@ async function openLinkedAccount({ keys, clock, market }: Context, trx: Db, row:
   return tradesFrom;
 }
 
-async function record(context: Context, trx: Db, row: ApplicationRow, given: Verdict): Promise<ApplicationRow> {
+async function record(
+  context: Context,
+  trx: Db,
+  row: ApplicationRow,
+  given: Verdict,
+): Promise<ApplicationRow> {
   if (given.status === "under_review") return updateApplication(trx, row.id, given);
   const now = context.clock.now();
   // The member may have linked an account of theirs while they waited.

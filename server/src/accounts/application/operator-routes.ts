@@ -1,4 +1,9 @@
-import { decideApplication, inspectApplication, inspectIdPhoto, listApplications } from "@kotsubu/core/api/application";
+import {
+  decideApplication,
+  inspectApplication,
+  inspectIdPhoto,
+  listApplications,
+} from "@kotsubu/core/api/application";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
@@ -20,13 +25,18 @@ export function applicationOperatorRoutes(app: FastifyInstance): void {
       .selectFrom("applications")
       .selectAll()
       .where("status", "in", status ? [status] : AWAITING_DECISION)
-      .$if(after !== undefined, (page) => page.where(sql<boolean>`(submitted_at, id) > (${sql.join(after!.data)})`))
+      .$if(after !== undefined, (page) =>
+        page.where(sql<boolean>`(submitted_at, id) > (${sql.join(after!.data)})`),
+      )
       .orderBy("submittedAt")
       .orderBy("id")
       .limit(limit + 1)
       .execute();
     const last = rows.length > limit && rows[limit - 1];
-    return { items: rows.slice(0, limit).map(applicationOf), nextCursor: last ? `${last.submittedAt}_${last.id}` : null };
+    return {
+      items: rows.slice(0, limit).map(applicationOf),
+      nextCursor: last ? `${last.submittedAt}_${last.id}` : null,
+    };
   });
 
   route(app, inspectApplication, async ({ params, request }) => {

@@ -1,5 +1,12 @@
 import multipart from "@fastify/multipart";
-import { getApplication, getApplicationStatus, MAX_PHOTO_BYTES, saveAnswers, submitApplication, uploadIdPhoto } from "@kotsubu/core/api/application";
+import {
+  getApplication,
+  getApplicationStatus,
+  MAX_PHOTO_BYTES,
+  saveAnswers,
+  submitApplication,
+  uploadIdPhoto,
+} from "@kotsubu/core/api/application";
 import { HOUR_MS } from "@kotsubu/core/calendar/day";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance, FastifyRequest } from "fastify";
@@ -47,7 +54,9 @@ export async function applicationRoutes(app: FastifyInstance): Promise<void> {
 
   // In a scope of its own, so that no other route reads multipart bodies.
   await app.register(async (scope) => {
-    await scope.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 5, fieldSize: 1000 } });
+    await scope.register(multipart, {
+      limits: { fileSize: MAX_PHOTO_BYTES, files: 1, parts: 5, fieldSize: 1000 },
+    });
     route(scope, uploadIdPhoto, async ({ member, request }) => {
       const userId = applicantId(member);
       await countAttempt(db, { key: `id-photo:${userId}`, limit: PHOTOS_PER_HOUR, windowMs: HOUR_MS });

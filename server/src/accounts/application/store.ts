@@ -13,7 +13,14 @@ export const AWAITING_DECISION: Application["status"][] = ["submitted", "under_r
 const ANSWERS_KEY = "application-answers";
 const PHOTO_KEY = "id-photo";
 
-export function applicationOf({ id, userId, status, submittedAt, decidedAt, reason }: ApplicationRow): Application {
+export function applicationOf({
+  id,
+  userId,
+  status,
+  submittedAt,
+  decidedAt,
+  reason,
+}: ApplicationRow): Application {
   return {
     id,
     userId,
@@ -34,21 +41,46 @@ export function sealAnswers(keys: Keys, id: string, answers: Partial<Answers>): 
 
 export async function detailsOf(db: Db, keys: Keys, row: ApplicationRow): Promise<DetailedApplication> {
   const fields = answersOf(keys, row);
-  const photo = await db.selectFrom("idPhotos").select("applicationId").where("applicationId", "=", row.id).executeTakeFirst();
-  return { ...applicationOf(row), fields, wantsNisa: fields.wantsNisa ?? false, hasPhoto: photo !== undefined };
+  const photo = await db
+    .selectFrom("idPhotos")
+    .select("applicationId")
+    .where("applicationId", "=", row.id)
+    .executeTakeFirst();
+  return {
+    ...applicationOf(row),
+    fields,
+    wantsNisa: fields.wantsNisa ?? false,
+    hasPhoto: photo !== undefined,
+  };
 }
 
-export function updateApplication(db: Db, id: string, changes: Partial<ApplicationRow>): Promise<ApplicationRow> {
-  return db.updateTable("applications").set(changes).where("id", "=", id).returningAll().executeTakeFirstOrThrow();
+export function updateApplication(
+  db: Db,
+  id: string,
+  changes: Partial<ApplicationRow>,
+): Promise<ApplicationRow> {
+  return db
+    .updateTable("applications")
+    .set(changes)
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function savePhoto(db: Db, keys: Keys, applicationId: string, jpeg: Buffer): Promise<void> {
   await forgetPhoto(db, applicationId);
-  await db.insertInto("idPhotos").values({ applicationId, sealedJpeg: seal(keys.for(PHOTO_KEY), applicationId, jpeg) }).execute();
+  await db
+    .insertInto("idPhotos")
+    .values({ applicationId, sealedJpeg: seal(keys.for(PHOTO_KEY), applicationId, jpeg) })
+    .execute();
 }
 
 export async function readPhoto(db: Db, keys: Keys, applicationId: string): Promise<Buffer | undefined> {
-  const photo = await db.selectFrom("idPhotos").select("sealedJpeg").where("applicationId", "=", applicationId).executeTakeFirst();
+  const photo = await db
+    .selectFrom("idPhotos")
+    .select("sealedJpeg")
+    .where("applicationId", "=", applicationId)
+    .executeTakeFirst();
   return photo && unseal(keys.for(PHOTO_KEY), applicationId, photo.sealedJpeg);
 }
 

@@ -22,7 +22,11 @@ interface Attempt extends Look {
   address: string;
 }
 
-function signInAtFirm(context: Context, userId: string, { loginId, password, address }: Attempt): Promise<number | null> {
+function signInAtFirm(
+  context: Context,
+  userId: string,
+  { loginId, password, address }: Attempt,
+): Promise<number | null> {
   const login = foldLoginId(loginId);
   return throttleGuess(
     context.db,
@@ -36,27 +40,47 @@ function signInAtFirm(context: Context, userId: string, { loginId, password, add
 }
 
 /** A member has one consent at a time, and it ends with the session that began it. */
-export async function beginConsent(context: Context, member: Member, attempt: Attempt): Promise<{ consentId: string; path: string }> {
+export async function beginConsent(
+  context: Context,
+  member: Member,
+  attempt: Attempt,
+): Promise<{ consentId: string; path: string }> {
   const accountId = await signInAtFirm(context, member.id, attempt);
   if (accountId === null) throw new Refusal("link_failed");
   if (member.accountId !== null && member.accountId !== accountId) throw new Refusal("already_linked");
   return context.db.transaction().execute(async (trx) => {
     await lockMember(trx, member.id);
-    const holder = await trx.selectFrom("brokerLinks").select("userId").where("accountId", "=", accountId).executeTakeFirst();
+    const holder = await trx
+      .selectFrom("brokerLinks")
+      .select("userId")
+      .where("accountId", "=", accountId)
+      .executeTakeFirst();
     if (holder && holder.userId !== member.id) throw new Refusal("account_taken");
     const consentId = randomUUID();
     await trx.deleteFrom("consents").where("userId", "=", member.id).execute();
     await trx
       .insertInto("consents")
-      .values({ id: consentId, userId: member.id, tokenHash: member.tokenHash, status: "waiting", expiresAt: Date.now() + CONSENT_LIFE_MS })
+      .values({
+        id: consentId,
+        userId: member.id,
+        tokenHash: member.tokenHash,
+        status: "waiting",
+        expiresAt: Date.now() + CONSENT_LIFE_MS,
+      })
       .execute();
     const look = { language: attempt.language, theme: attempt.theme };
     const returnPath = `${returnFromConsent.path.replace(":id", consentId)}?${new URLSearchParams(look)}`;
-    return { consentId, path: await context.linking.askConsent(trx, { consentId, accountId, returnPath, look }) };
+    return {
+      consentId,
+      path: await context.linking.askConsent(trx, { consentId, accountId, returnPath, look }),
+    };
   });
 }
 
-export async function readConsent(db: Db, id: string): Promise<{ userId: string; status: ConsentStatus } | undefined> {
+export async function readConsent(
+  db: Db,
+  id: string,
+): Promise<{ userId: string; status: ConsentStatus } | undefined> {
   const consent = await db.selectFrom("consents").selectAll().where("id", "=", id).executeTakeFirst();
   const lapsed = consent?.status === "waiting" && consent.expiresAt <= Date.now();
   return consent && { userId: consent.userId, status: lapsed ? "failed" : consent.status };
@@ -81,7 +105,11 @@ export async function finishConsent(context: Context, id: string): Promise<Conse
     const outcome = await context.linking.consentOutcome(trx, id);
     if (outcome === "waiting") return null;
     const linked = outcome !== "refused" && (await tryLinking(trx, userId, outcome.accountId, clock.now()));
-    await trx.updateTable("consents").set({ status: linked ? "linked" : "failed" }).where("id", "=", id).execute();
+    await trx
+      .updateTable("consents")
+      .set({ status: linked ? "linked" : "failed" })
+      .where("id", "=", id)
+      .execute();
     return linked ? outcome.accountId : null;
   });
   if (accountId !== null) {

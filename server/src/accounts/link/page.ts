@@ -33,7 +33,12 @@ const OUTCOMES = {
 } as const;
 
 /** A page in the app's style, for its WebView. Both arguments are markup: never pass what a user typed. */
-export function renderPage(reply: FastifyReply, { language, theme }: Look, title: string, body: string): string {
+export function renderPage(
+  reply: FastifyReply,
+  { language, theme }: Look,
+  title: string,
+  body: string,
+): string {
   reply.type("text/html; charset=utf-8");
   return `<!doctype html><html lang="${language}"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title>

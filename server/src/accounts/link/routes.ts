@@ -18,7 +18,10 @@ export function linkRoutes(app: FastifyInstance): void {
   const { db, clock, events } = context;
 
   route(app, beginLink, async ({ member, body, request }) => {
-    const { consentId, path } = await beginConsent(context, member, { ...body, address: networkOf(request.ip) });
+    const { consentId, path } = await beginConsent(context, member, {
+      ...body,
+      address: networkOf(request.ip),
+    });
     return { consentId, consentUrl: `${request.protocol}://${request.host}${path}` };
   });
 
@@ -28,7 +31,9 @@ export function linkRoutes(app: FastifyInstance): void {
     return { status: consent.status };
   });
 
-  route(app, returnFromConsent, async ({ params, query, reply }) => renderOutcome(reply, query, await finishConsent(context, params.id)));
+  route(app, returnFromConsent, async ({ params, query, reply }) =>
+    renderOutcome(reply, query, await finishConsent(context, params.id)),
+  );
 
   route(app, unlinkBroker, async ({ member }) => {
     await stopPlans(context, member.accountId, pausePlan);

@@ -5,7 +5,11 @@ import type { Db } from "../../db/database";
 import { changeAccount } from "../../ledger/change";
 
 /** Stops every plan, so that none buys, fails daily or resumes by itself while nobody can see it. */
-export function stopPlans(context: Context, accountId: number, stop: (book: Book, planId: string) => unknown): Promise<void> {
+export function stopPlans(
+  context: Context,
+  accountId: number,
+  stop: (book: Book, planId: string) => unknown,
+): Promise<void> {
   return changeAccount(context, accountId, {}, (book) => {
     for (const plan of book.plans) if (plan.status !== "cancelled") stop(book, plan.id);
   });
@@ -14,7 +18,11 @@ export function stopPlans(context: Context, accountId: number, stop: (book: Book
 /** The account, its money and its open orders stay at the firm. */
 export async function revokeLink(trx: Db, userId: string, revokedAt: Instant): Promise<void> {
   await trx.deleteFrom("consents").where("userId", "=", userId).execute();
-  const link = await trx.deleteFrom("brokerLinks").where("userId", "=", userId).returning("accountId").executeTakeFirst();
+  const link = await trx
+    .deleteFrom("brokerLinks")
+    .where("userId", "=", userId)
+    .returning("accountId")
+    .executeTakeFirst();
   if (!link) return;
   await trx
     .insertInto("revokedLinks")

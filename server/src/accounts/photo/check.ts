@@ -23,9 +23,12 @@ function refuseAsDamaged(): never {
 /** Gives a legible photo back as an upright JPEG with no metadata, so with no location. */
 export async function checkIdPhoto(upload: Buffer): Promise<Buffer> {
   if (!SIGNATURES.test(upload.toString("latin1", 0, 12))) throw new Refusal("photo_not_image");
-  const { width, height } = await sharp(upload, { limitInputPixels: false, failOn: "error" }).metadata().catch(refuseAsDamaged);
+  const { width, height } = await sharp(upload, { limitInputPixels: false, failOn: "error" })
+    .metadata()
+    .catch(refuseAsDamaged);
   if (width * height > MAX_PHOTO_PIXELS) throw new Refusal("photo_too_many_pixels");
-  if (Math.max(width, height) < MIN_LONG_SIDE || Math.min(width, height) < MIN_SHORT_SIDE) throw new Refusal("photo_too_small");
+  if (Math.max(width, height) < MIN_LONG_SIDE || Math.min(width, height) < MIN_SHORT_SIDE)
+    throw new Refusal("photo_too_small");
 
   return decoders.runExclusive(async () => {
     const jpeg = await sharp(upload, { autoOrient: true, failOn: "error" })
