@@ -59,7 +59,14 @@ function NextStep({ application: { status, reason } }: { application: Applicatio
   const offer = (label: string, path: "/apply" | "/link" | "/deposit"): ReactNode => (
     <Button kind="outline" label={label} onPress={() => router.push(path)} />
   );
-  if (status === "draft") return offer(t("resume"), "/apply");
+  if (status === "draft") {
+    return (
+      <>
+        {offer(t("resume"), "/apply")}
+        <Button kind="quiet" label={session("linkAccount")} onPress={() => router.push("/link")} />
+      </>
+    );
+  }
   if (status === "approved") return offer(t("deposit"), "/deposit");
   if (status !== "rejected" || reason === "not_eligible") return null;
   return reason === "already_customer"

@@ -2,6 +2,8 @@ import { getMe } from "@kotsubu/core/api/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useApi } from "@/lib/api/hooks";
+import { ApplicationCard } from "@/lib/apply/ApplicationCard";
+import { useCurrentApplication } from "@/lib/apply/useCurrentApplication";
 import { Button } from "@/lib/components/Button";
 import { EmptyState } from "@/lib/components/EmptyState";
 import { Loaded } from "@/lib/components/Loaded";
@@ -31,6 +33,7 @@ function Invitation({ need }: { need: Need }): ReactNode {
   const t = useSessionStrings();
   const { signedIn, user, link } = useSession();
   const member = useApi(getMe, {});
+  const application = useCurrentApplication();
   if (signedIn && !user) return <Loaded query={member}>{() => null}</Loaded>;
   if (need === "member") {
     return (
@@ -47,6 +50,7 @@ function Invitation({ need }: { need: Need }): ReactNode {
       </EmptyState>
     );
   }
+  if (application) return <ApplicationCard />;
   return (
     <EmptyState icon="sunrise" title={t("holderTitle")} text={t("holderText")}>
       <AccountButtons />

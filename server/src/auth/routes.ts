@@ -9,6 +9,7 @@ import {
 } from "@kotsubu/core/api/auth";
 import { DONE } from "@kotsubu/core/api/common";
 import type { Reply } from "@kotsubu/core/api/endpoint";
+import { refuseUnsafeProfile } from "@kotsubu/core/community/screening";
 import { bioRefusal, displayNameRefusal, loginIdRefusal, passwordRefusal } from "@kotsubu/core/members/rules";
 import { Refusal, type RefusalCode } from "@kotsubu/core/refusal";
 import { countCharacters, tidyLine, tidyText } from "@kotsubu/core/text/characters";
@@ -46,6 +47,7 @@ export function authRoutes(app: FastifyInstance): void {
     refuseIf(
       loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName),
     );
+    refuseUnsafeProfile({ displayName });
     await countAttempt(db, {
       key: `sign-up:${networkOf(request.ip)}`,
       limit: SIGN_UPS_FROM_ONE_ADDRESS,
@@ -91,6 +93,7 @@ export function authRoutes(app: FastifyInstance): void {
     const current = await readUser(db, member.id);
     const { displayName = current.displayName, bio = current.bio } = body;
     refuseIf(displayNameRefusal(displayName) ?? bioRefusal(bio ?? ""));
+    refuseUnsafeProfile(body);
     const profile = {
       displayName: tidyLine(displayName),
       bio: bio && countCharacters(bio) > 0 ? tidyText(bio) : null,
