@@ -2,7 +2,7 @@ function addressInRelease(setting) {
   jest.replaceProperty(globalThis, "__DEV__", false);
   jest.replaceProperty(process, "env", { ...process.env, EXPO_PUBLIC_SERVER_URL: setting });
   jest.resetModules();
-  return require("@/lib/api/address").SERVER_URL;
+  return jest.requireActual("@/lib/api/address").SERVER_URL;
 }
 
 afterEach(() => jest.restoreAllMocks());

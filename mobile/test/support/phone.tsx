@@ -5,13 +5,13 @@ import "react-native-gesture-handler/jestSetup";
 Object.assign(globalThis, globalThis.network);
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-crypto", () => ({
-  getRandomBytes: (count) => Uint8Array.from(require("node:crypto").randomBytes(count)),
+  getRandomBytes: (count) => Uint8Array.from(jest.requireActual("node:crypto").randomBytes(count)),
 }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
@@ -25,7 +25,10 @@ jest.mock("expo-secure-store", () => {
 });
 
 // Our own Sheet still decides when the content is on screen.
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
