@@ -23,7 +23,13 @@ export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
         const filled = primary && !disabled;
         return (
           // Keyed by place, so that focus stays on a button whose action flips.
-          <Touch key={place} aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.shortcut}>
+          <Touch
+            key={place}
+            aria-label={label}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={styles.shortcut}
+          >
             <View style={[styles.disc, { backgroundColor: filled ? palette.action : palette.fill }]}>
               <Icon name={icon} size={21} tone={filled ? "onAction" : disabled ? "quiet" : "main"} />
             </View>

@@ -16,7 +16,7 @@ import { usePlanWording } from "./wording";
 
 export function PlanCard({ plan }: { plan: Plan }): ReactNode {
   const t = usePlanStrings();
-  const { terms, runDay } = usePlanWording();
+  const { fundName, terms, runDay } = usePlanWording();
   const yen = usePrivateYen();
   const palette = usePalette();
   return (
@@ -24,7 +24,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
       <View style={styles.line}>
         <View style={styles.words}>
           <Text variant="lead" weight="700">
-            {plan.fundName}
+            {fundName(plan)}
           </Text>
           <Text tone="second">{terms(plan, yen(plan.amountYen))}</Text>
         </View>

@@ -1,15 +1,20 @@
-import type { PlanChoices } from "@kotsubu/core/api/plans";
+import type { Plan, PlanChoices } from "@kotsubu/core/api/plans";
 import { type Day, yearOf } from "@kotsubu/core/calendar/day";
 import { useService } from "@/lib/api/useService";
 import { useDates } from "@/lib/i18n/dates";
+import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { usePlanStrings } from "./strings";
 
 /** The day of the month that stands for its end. */
 export const MONTH_END = 31;
 
+/** Units give an amount away as surely as yen do. */
+export const HIDDEN_UNITS = "••••";
+
 type Schedule = Pick<PlanChoices, "frequency" | "dayOfMonth" | "dayOfWeek">;
 
 interface PlanWording {
+  fundName: (plan: Plan) => string;
   /** `every business day`, `毎月25日` */
   rhythm: (schedule: Schedule) => string;
   /** `¥100 every business day` */
@@ -21,6 +26,7 @@ interface PlanWording {
 export function usePlanWording(): PlanWording {
   const t = usePlanStrings();
   const dates = useDates();
+  const nameOf = useInstrumentName();
   const { today } = useService();
 
   function rhythm({ frequency, dayOfMonth, dayOfWeek }: Schedule): string {
@@ -30,6 +36,7 @@ export function usePlanWording(): PlanWording {
   }
 
   return {
+    fundName: (plan) => nameOf({ name: plan.fundName, nameEn: plan.fundNameEn }),
     rhythm,
     terms: (schedule, amount) => t("terms", { amount, rhythm: rhythm(schedule) }),
     runDay: (day) => (yearOf(day) === yearOf(today) ? dates.weekdayAndDay(day) : dates.day(day)),

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/lib/components/Screen";
-import { useCommonStrings } from "@/lib/i18n/strings";
-
-export default function HomeTab(): ReactNode {
-  return <Screen tab title={useCommonStrings()("tab.index")} />;
-}
+export { HomeScreen as default } from "@/lib/home/HomeScreen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/lib/components/Screen";
-import { useCommonStrings } from "@/lib/i18n/strings";
-
-export default function PlansTab(): ReactNode {
-  return <Screen tab title={useCommonStrings()("tab.plans")} />;
-}
+export { PlansScreen as default } from "@/lib/plans/PlansScreen";
