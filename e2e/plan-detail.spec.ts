@@ -105,7 +105,7 @@ test("offline, a plan is shown as last seen and cannot be changed", async ({ ser
   await app.goOnline();
   await page.reload();
   await app.button("Share").click();
-  await expect(page).toHaveURL(/\/compose\?planId=/);
+  await expect(page).toHaveURL(/\/compose\?kind=memo&planId=/);
 });
 
 test.describe("on real NAVs", () => {

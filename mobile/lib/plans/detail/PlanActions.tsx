@@ -58,7 +58,7 @@ export function PlanActions({ plan }: { plan: Plan }): ReactNode {
   const share: Shortcut = {
     icon: "share",
     label: t("share"),
-    onPress: () => router.push(`/compose?planId=${plan.id}`),
+    onPress: () => router.push(`/compose?kind=memo&planId=${plan.id}`),
   };
   const problem = online ? error : "offline";
 
