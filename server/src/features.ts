@@ -7,6 +7,7 @@ import { cashRoutes } from "./assets/cash-routes";
 import { dividendRoutes } from "./assets/dividend-routes";
 import { assetRoutes } from "./assets/routes";
 import { keepCycleRunning } from "./cycle/run";
+import { demoFeature } from "./demo/feature";
 import { marketFeature } from "./market/feature";
 import { orderRoutes } from "./orders/routes";
 import { planHistoryRoutes } from "./plans/history-routes";
@@ -42,4 +43,5 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   postRoutes,
   peopleRoutes,
   moderationRoutes,
+  demoFeature,
 ];

@@ -1,9 +1,10 @@
 import { addDays, dayOf, type Day, type Instant } from "../calendar/day";
+import { rangeStart } from "../calendar/range";
 import { priceNow } from "../market/change";
 import type { Listing } from "../market/listing";
 import { movementBetween } from "../market/movement";
 import { dividedBySplit, indexOnOrBefore, latestPrice, splitFactorBetween } from "../market/prices";
-import { firstDayOfRange, seriesSince } from "../market/series";
+import { seriesSince } from "../market/series";
 import { keptIndexes } from "../market/thinning";
 import type { MoveRange } from "./rules";
 
@@ -45,6 +46,6 @@ export function priceMove(
     const day = listing.days[indexOnOrBefore(listing.days, addDays(lastDay, -1))] ?? lastDay;
     return prevClose === null ? null : { ...lineOf(day, [prevClose, latest.price]), lastDay };
   }
-  const { days, prices } = seriesSince(listing, firstDayOfRange(range, dayOf(now)), now);
+  const { days, prices } = seriesSince(listing, rangeStart(range, dayOf(now)), now);
   return prices.length > 1 ? { ...lineOf(days[0]!, prices), lastDay } : null;
 }

@@ -1,5 +1,5 @@
 import type { ChartRange } from "../api/common";
-import { addDays, addMonths, dayOf, type Day, type Instant } from "../calendar/day";
+import { addDays, dayOf, type Day, type Instant } from "../calendar/day";
 import type { Listing } from "./listing";
 import { dividedBySplit, indexOnOrBefore, lastKnownIndex, latestPrice, splitFactorBetween } from "./prices";
 
@@ -8,12 +8,6 @@ export type DailyRange = Exclude<ChartRange, "1D">;
 export interface Series {
   days: Day[];
   prices: number[];
-}
-
-const MONTHS_IN_RANGE: Record<DailyRange, number> = { "1M": 1, "3M": 3, "1Y": 12, "5Y": 60 };
-
-export function firstDayOfRange(range: DailyRange, today: Day): Day {
-  return addMonths(today, -MONTHS_IN_RANGE[range]);
 }
 
 /** Split-adjusted prices from `from` on. It always ends on the latest price, even one older than `from`. */

@@ -1,5 +1,4 @@
 import type { AlertMessage } from "@kotsubu/core/api/market";
-import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import type { Context } from "../context";
 
@@ -9,15 +8,10 @@ export interface PushSender {
 }
 
 const DEVICES_PER_SEND = 500;
-const senders = new WeakMap<Context, PushSender>();
 
-/** Call this from a feature in `features.ts`. Without a sender, alerts reach the socket and the inbox only. */
-export function plugInPushSender(app: FastifyInstance, sender: PushSender): void {
-  senders.set(app.context, sender);
-}
-
+/** Without a sender, alerts reach only the socket and the inbox. */
 export async function pushToDevices(context: Context, userIds: string[], alert: AlertMessage): Promise<void> {
-  const sender = senders.get(context);
+  const sender = context.pushSender;
   if (!sender) return;
   const devices = await context.db
     .selectFrom("pushDevices")

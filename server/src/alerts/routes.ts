@@ -8,20 +8,21 @@ import {
   registerPush,
 } from "@kotsubu/core/api/favourites";
 import { isoOf } from "@kotsubu/core/calendar/day";
-import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance } from "fastify";
 import { sql, type Expression, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Db } from "../db/database";
+import { pageFrom, readCursor } from "../http/paging";
 import { route } from "../http/route";
 import { saveThreshold } from "./favourites";
 
-const CursorSchema = z.tuple([z.string().regex(/^\d{1,15}$/), DaySchema, CodeSchema]);
+const CursorSchema = z
+  .string()
+  .transform((cursor) => cursor.split("~"))
+  .pipe(z.tuple([z.string().regex(/^\d{1,15}$/), DaySchema, CodeSchema]));
 
 function olderThan(cursor: string): Expression<SqlBool> {
-  const parsed = CursorSchema.safeParse(cursor.split("~"));
-  if (!parsed.success) throw new Refusal("malformed", { detail: "the cursor is not one of ours" });
-  const [sentAt, tradingDate, code] = parsed.data;
+  const [sentAt, tradingDate, code] = readCursor(CursorSchema, cursor)!;
   return sql`(sent_at, trading_date, alert_events.code) < (${sentAt}::bigint, ${tradingDate}::date, ${code})`;
 }
 
@@ -74,10 +75,11 @@ export function alertRoutes(app: FastifyInstance): void {
       .orderBy("alertEvents.code", "desc")
       .limit(limit + 1)
       .execute();
-    const last = rows.length > limit && rows[limit - 1]!;
-    return {
-      items: rows.slice(0, limit).map((row) => ({ ...row, sentAt: isoOf(row.sentAt) })),
-      nextCursor: last ? [last.sentAt, last.tradingDate, last.code].join("~") : null,
-    };
+    return pageFrom(
+      rows,
+      limit,
+      (row) => [row.sentAt, row.tradingDate, row.code].join("~"),
+      (row) => ({ ...row, sentAt: isoOf(row.sentAt) }),
+    );
   });
 }

@@ -3,6 +3,9 @@ import manifest from "../../../package.json" with { type: "json" };
 
 /** Each file's default export is its command. Only the one asked for is loaded, so small commands start fast. */
 const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
+  demo: () => import("./demo"),
+  import: () => import("./import"),
+  whatif: () => import("./whatif"),
   serve: () => import("./serve"),
 };
 

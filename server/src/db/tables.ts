@@ -3,6 +3,7 @@ import type { AlertTables } from "../alerts/tables";
 import type { MemberTables } from "../auth/tables";
 import type { CommunityTables } from "../community/tables";
 import type { ClockTables } from "../cycle/clock";
+import type { DemoTables } from "../demo/tables";
 import type { InboxTables } from "../inbox/tables";
 import type { KeyTables } from "../keys/keys";
 import type { MoneyTables } from "../ledger/tables";
@@ -21,4 +22,5 @@ export type Tables = MemberTables &
   KeyTables &
   LimitTables &
   MarketTables &
-  AlertTables;
+  AlertTables &
+  DemoTables;

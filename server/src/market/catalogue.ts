@@ -1,10 +1,11 @@
 import type { Instrument, PriceNow } from "@kotsubu/core/api/market";
 import { dayOf, type Day, type Instant } from "@kotsubu/core/calendar/day";
+import { rangeStart } from "@kotsubu/core/calendar/range";
 import { priceNow } from "@kotsubu/core/market/change";
 import { fundRecordOf, trustFeeYenPer10000, type FundRecord } from "@kotsubu/core/market/fund-record";
 import type { Listing } from "@kotsubu/core/market/listing";
 import { closeKnownAt } from "@kotsubu/core/market/prices";
-import { firstDayOfRange, seriesSince } from "@kotsubu/core/market/series";
+import { seriesSince } from "@kotsubu/core/market/series";
 import { Mutex } from "async-mutex";
 import type { Context } from "../context";
 import { runPrepared } from "../db/prepared";
@@ -120,7 +121,7 @@ export function instrumentOf({ terms, recent, price, record }: Entry, now: Insta
     tsumitate,
     growth,
     ...price,
-    series: seriesSince(recent, firstDayOfRange("1M", dayOf(now)), now).prices,
+    series: seriesSince(recent, rangeStart("1M", dayOf(now)), now).prices,
     fund: record
       ? {
           region: terms.region,

@@ -1,9 +1,10 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
 import type { PricePoint } from "@kotsubu/core/api/market";
 import { DAY_MS, dayOf, instantOf, isoOf, MINUTE_MS, type Instant } from "@kotsubu/core/calendar/day";
+import { rangeStart } from "@kotsubu/core/calendar/range";
 import type { Listing } from "@kotsubu/core/market/listing";
 import { closeKnownAt, dividedBySplit, latestPrice } from "@kotsubu/core/market/prices";
-import { firstDayOfRange, seriesSince, type DailyRange } from "@kotsubu/core/market/series";
+import { seriesSince, type DailyRange } from "@kotsubu/core/market/series";
 import { keptIndexes } from "@kotsubu/core/market/thinning";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
@@ -63,7 +64,7 @@ async function sessionCharts(
 }
 
 function dailyChart(listing: Listing, range: DailyRange, now: Instant, maxPoints: number): PricePoint[] {
-  const { days, prices } = seriesSince(listing, firstDayOfRange(range, dayOf(now)), now);
+  const { days, prices } = seriesSince(listing, rangeStart(range, dayOf(now)), now);
   return keptIndexes(prices, maxPoints).map((index) => {
     const at =
       index === days.length - 1

@@ -1,4 +1,4 @@
-import type { Day } from "@kotsubu/core/calendar/day";
+import type { Day, Instant } from "@kotsubu/core/calendar/day";
 import type { CorporateAction } from "@kotsubu/core/market/listing";
 import { sql } from "kysely";
 import type { Db } from "../db/database";
@@ -40,4 +40,14 @@ export async function markHistoryChanged(trx: Db, version: number, codes: string
     .set({ version, historyVersion: version })
     .where("code", "in", codes)
     .execute();
+}
+
+export async function writePastTicks(
+  trx: Db,
+  ticks: { code: string; at: Instant; price: number }[],
+): Promise<void> {
+  await sql`
+    insert into ticks (code, at, price)
+    select * from jsonb_to_recordset(${JSON.stringify(ticks)}::jsonb) as given (code text, at bigint, price numeric)
+  `.execute(trx);
 }

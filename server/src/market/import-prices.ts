@@ -23,13 +23,11 @@ async function compareWithStored(
   const stored = new Map(closes.map(({ day, price }) => [day, price]));
   const changed = rows.filter(({ day, price }) => (stored.get(day) ?? price) !== price);
   const used = new Set(
-    changed.length > 0
-      ? await daysUsedByOrders(
-          trx,
-          code,
-          changed.map(({ day }) => day),
-        )
-      : [],
+    await daysUsedByOrders(
+      trx,
+      code,
+      changed.map(({ day }) => day),
+    ),
   );
   for (const { line, day, price } of changed) {
     if (used.has(day))

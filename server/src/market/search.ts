@@ -1,8 +1,9 @@
 import type { Reply } from "@kotsubu/core/api/endpoint";
 import type { InstrumentQuery, InstrumentSort, listInstruments } from "@kotsubu/core/api/market";
 import { matcherFor, searchKeyOf } from "@kotsubu/core/market/search";
-import { Refusal } from "@kotsubu/core/refusal";
+import { z } from "zod";
 import type { Context } from "../context";
+import { readCursor } from "../http/paging";
 import { instrumentOf, type Catalogue, type Entry } from "./catalogue";
 import { Popularity, type Counts } from "./popularity";
 import type { InstrumentRow } from "./tables";
@@ -51,10 +52,10 @@ function filterFor(query: InstrumentQuery): (entry: Entry) => boolean {
     isWithin(terms.trustFeePct, query.maxFeePct);
 }
 
-function offsetOf(cursor = ""): number {
-  if (!/^\d{0,7}$/.test(cursor)) throw new Refusal("malformed", { detail: "the cursor is not one of ours" });
-  return Number(cursor);
-}
+const OffsetSchema = z
+  .string()
+  .regex(/^\d{0,7}$/)
+  .transform(Number);
 
 /** Searches, filters and ranks the catalogue in memory. */
 export class InstrumentSearch {
@@ -70,7 +71,7 @@ export class InstrumentSearch {
 
   async find(query: InstrumentQuery): Promise<Reply<typeof listInstruments>> {
     const { sort, limit } = query;
-    const offset = offsetOf(query.cursor);
+    const offset = readCursor(OffsetSchema, query.cursor) ?? 0;
     const counts = await this.popularity.counts();
     const entries = [...(await this.catalogue.current()).values()].filter(filterFor(query));
     const now = this.context.clock.now();

@@ -34,23 +34,35 @@ async function checkNav(trx: Db, { code, day, price }: Close): Promise<void> {
     .executeTakeFirst();
   if (!stored || stored.price === price) return;
   const used = await daysUsedByOrders(trx, code, [day]);
-  if ([...used].length > 0) refuseChange(`orders were already filled at the NAV of ${day}`);
+  if (used.length > 0) refuseChange(`orders were already filled at the NAV of ${day}`);
 }
 
-async function storeTicks(
+/** Writes inside `changeMarket`. A tick is also its day's close so far. */
+export async function storeTicks(
   trx: Db,
-  prices: (FeedPrice & { earlier: Tick | null })[],
+  prices: FeedPrice[],
   { at: now, version, practice }: { at: Instant; version: number; practice: boolean },
 ): Promise<void> {
   const day = dayOf(now);
+  const before = await trx
+    .selectFrom("instruments")
+    .select(["code", "tick"])
+    .where(
+      "code",
+      "in",
+      prices.map(({ code }) => code),
+    )
+    .execute();
+  const earlierTicks = new Map(before.map(({ code, tick }) => [code, tick]));
   const stored = await trx
     .insertInto("ticks")
     .values(prices.map(({ code, price }) => ({ code, at: now, price })))
     .returning(["code", "id"])
     .execute();
   const ids = new Map(stored.map(({ code, id }) => [code, id]));
-  const rows = prices.map(({ code, price, prevClose, earlier }) => {
-    const isFirstToday = earlier === null || dayOf(earlier.at) !== day;
+  const rows = prices.map(({ code, price, prevClose }) => {
+    const earlier = earlierTicks.get(code);
+    const isFirstToday = !earlier || dayOf(earlier.at) !== day;
     const tick: Tick = {
       id: ids.get(code)!,
       at: now,
@@ -86,25 +98,26 @@ export async function recordTicks(
 ): Promise<void> {
   const { db, market, clock } = context;
   const codes = prices.map(({ code }) => code);
+  await market.refresh(db);
+  const unknown = codes.find((code) => !market.instruments.has(code));
+  if (unknown) throw new Refusal("unknown_instrument", { code: unknown });
+  const navs = prices.filter(({ code }) => market.instruments.get(code)!.class === "fund");
   const now = await changeMarket(db, async (trx, version) => {
     // The time is read under the market's lock, so that ticks are stored in its order.
     const at = clock.now();
-    const rows = await trx
-      .selectFrom("instruments")
-      .select(["code", "class", "tick"])
-      .where("code", "in", codes)
-      .execute();
-    const stored = new Map(rows.map((row) => [row.code, row]));
-    for (const { code, price } of prices) {
-      if (!stored.has(code)) throw new Refusal("unknown_instrument", { code });
-      if (stored.get(code)!.class === "fund") await checkNav(trx, { code, day: dayOf(at), price });
-    }
-    const arrivals = prices.map((price) => ({ ...price, earlier: stored.get(price.code)!.tick }));
-    await storeTicks(trx, arrivals, { at, version, practice });
+    for (const { code, price } of navs) await checkNav(trx, { code, day: dayOf(at), price });
+    await storeTicks(trx, prices, { at, version, practice });
     return at;
   });
   await wakeWaitingAccounts(db, codes, now);
   const listings = [...(await market.listings(db, codes)).values()];
   await announcePrices(context, listings, clock.now());
   await raiseAlerts(context, listings, now);
+}
+
+export async function followPriceSource(context: Context): Promise<void> {
+  const { priceSource, clock } = context;
+  if (!priceSource) return;
+  const prices = await priceSource.newTicks(clock.now());
+  if (prices.length > 0) await recordTicks(context, prices, priceSource);
 }

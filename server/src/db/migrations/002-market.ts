@@ -53,6 +53,13 @@ create table ticks (
   primary key (code, at, id)
 );
 
+create table demo (
+  single boolean primary key default true check (single),
+  started_at bigint not null,
+  simulated_through bigint not null,
+  ready boolean not null
+);
+
 create table corporate_actions (
   code text not null references instruments,
   day date not null,

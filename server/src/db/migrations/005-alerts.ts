@@ -1,4 +1,7 @@
 export default `
+-- For the ranking of what members bought lately. Plans' orders, which are nearly all, stay out of it.
+create index orders_picked on orders (created_at) where plan_id is null and side = 'buy';
+
 create table favourites (
   user_id uuid not null references users,
   code text not null references instruments,
