@@ -19,11 +19,13 @@ import { moderationRoutes } from "./community/moderation-routes";
 import { peopleRoutes } from "./community/people-routes";
 import { postRoutes } from "./community/post-routes";
 import { inboxRoutes } from "./inbox/routes";
+import { metricsRoutes } from "./service/metrics";
 import { serviceRoutes } from "./service/routes";
 
 /** Each feature adds its routes, and starts and stops its own background work through Fastify's hooks. */
 export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   serviceRoutes,
+  metricsRoutes,
   marketFeature,
   orderRoutes,
   planRoutes,

@@ -7,6 +7,9 @@ const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   import: () => import("./import"),
   whatif: () => import("./whatif"),
   serve: () => import("./serve"),
+  verify: () => import("./verify"),
+  backup: () => import("./backup"),
+  restore: () => import("./restore"),
 };
 
 const program = new Command("kotsubu").description(manifest.description).version(manifest.version);

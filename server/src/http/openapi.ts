@@ -17,6 +17,8 @@ const CALLERS: Record<Access, string> = {
   operator: "The operator, with OPERATOR_TOKEN.",
 };
 
+const BEARER: Record<string, string[]> = { bearer: [] };
+
 const ERROR_SCHEMA = z.toJSONSchema(
   z.object({
     error: z.string(),
@@ -39,7 +41,7 @@ const describeRoute: SwaggerTransform = (given) => {
       summary: declared.summary,
       description: `Who may call: ${CALLERS[declared.access]}`,
       tags: [url.split("/")[1]!],
-      security: declared.access === "anyone" ? [{}, { bearer: [] }] : [{ bearer: [] }],
+      security: declared.access === "anyone" ? [{}, BEARER] : [BEARER],
       response: {
         ...(schema.response as object),
         default: { description: "A refusal", $ref: "#/components/schemas/Refusal" },

@@ -4,11 +4,11 @@ import { join } from "node:path";
 import { onTestFinished, vi } from "vitest";
 import { clientFor, OPERATOR_TOKEN } from "./client";
 
-const MAIN = join(import.meta.dirname, "../../src/cli/main.ts");
+const MAIN = join(import.meta.dirname, "../../../bin/kotsubu.js");
 
-/** The command line in a process of its own, which ends with the test at the latest. */
+/** The built program in a process of its own, which ends with the test at the latest. */
 function launch(args: string[], environment: object, nodeArgs: string[] = []) {
-  const child = spawn(process.execPath, ["--import", "tsx", ...nodeArgs, MAIN, ...args], {
+  const child = spawn(process.execPath, [...nodeArgs, MAIN, ...args], {
     env: { PATH: process.env.PATH, ...environment },
   });
   const run = { child, output: "", ended: once(child, "close").then(([code]) => code) };
