@@ -13,6 +13,7 @@ const inZone = (name: string, TZ: string, include: string[]): object => ({
 
 export default defineConfig({
   test: {
+    globalSetup: "server/test/support/build.ts",
     projects: [
       inZone("core", "UTC", ["core/test/**/*.test.ts"]),
       inZone("server", "UTC", ["server/test/**/*.test.ts"]),
