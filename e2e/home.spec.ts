@@ -28,7 +28,7 @@ test("Home's total equals Assets', and a deposit is not the day's gain", async (
   await app.button("Show amounts").click();
 
   await app.tab("Assets").click();
-  await expect(page.getByTestId("assets-total")).toHaveText("¥60,201");
+  await expect(page.getByTestId("total-assets")).toHaveText("¥60,201");
 });
 
 test("Home shows a visitor, a member without an account and an empty account what to do next", async ({

@@ -1,6 +1,7 @@
 import { editPlan, getPlan, type Plan } from "@kotsubu/core/api/plans";
 import { type ReactNode, useState } from "react";
 import { useApi, useApiMutation } from "@/lib/api/hooks";
+import { Banner } from "@/lib/components/Banner";
 import { ConfirmDialog } from "@/lib/components/ConfirmDialog";
 import { goBack } from "@/lib/components/goBack";
 import { LeaveGuard } from "@/lib/components/LeaveGuard";
@@ -45,6 +46,7 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
   const changes = changesBetween(choicesOf(original), choices);
   const hasChanged = Object.keys(changes).length > 0;
   const isTouched = Object.keys(changesBetween(choicesOf(initial), choices)).length > 0;
+  const pauseNote = plan.nextRun === null && <Banner icon="pause" text={t("staysPaused")} />;
 
   return (
     <>
@@ -53,7 +55,7 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
         title={t("editTitle")}
         fund={<FundLine code={plan.fundCode} />}
         review={{ label: t("reviewChanges"), disabled: !hasChanged, onValid: () => setReviewing(true) }}
-      />
+      >{pauseNote}</FormPage>
       <ConfirmDialog
         open={reviewing && !edit.isSuccess}
         onClose={() => setReviewing(false)}
@@ -66,7 +68,7 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
         onConfirm={() => edit.mutate({ params: { id: plan.id }, body: changes })}
       >
         {preview.data && <Review fundName={fundName(plan)} choices={choices} preview={preview.data} />}
-      </ConfirmDialog>
+{pauseNote}      </ConfirmDialog>
       <LeaveGuard active={isTouched && !edit.isSuccess} />
     </>
   );

@@ -19,7 +19,7 @@ export function Forecast({ preview }: { preview: Preview }): ReactNode {
   const dates = useDates();
   const palette = usePalette();
   const { nextRuns } = preview;
-  if (nextRuns.length === 0) return <Text tone="quiet">{t("noRuns")}</Text>;
+  if (nextRuns.length === 0) return null;
   const isEven = nextRuns.every(({ amountYen }) => amountYen === nextRuns[0]?.amountYen);
   return (
     <Card testID="forecast">

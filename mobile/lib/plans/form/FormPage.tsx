@@ -24,7 +24,7 @@ interface FormPageProps {
   /** Names the fund, over the amount. */
   fund: ReactNode;
   review: { label: string; disabled?: boolean; onValid: () => void };
-  /** The choices that only a new plan has. */
+  /** Goes under the forecast. */
   children?: ReactNode;
 }
 

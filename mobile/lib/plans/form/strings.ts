@@ -22,7 +22,7 @@ export const usePlanFormStrings = defineStrings({
     startSooner: "Start as soon as possible",
     perYear: "A year",
     nextRuns: "Next five runs",
-    noRuns: "No runs are scheduled while the plan is paused.",
+    staysPaused: "This plan stays paused. The dates are those it would have if you resumed it now.",
     usesFrame: "Uses {{frame}}. {{remaining}} is left for {{year}}.",
     shortTitle: "Cash will not cover the next run",
     shortText:
@@ -86,7 +86,7 @@ export const usePlanFormStrings = defineStrings({
     startSooner: "最短で始める",
     perYear: "1年あたり",
     nextRuns: "これから5回の予定",
-    noRuns: "休止中のため、買付の予定はありません。",
+    staysPaused: "変更後も休止は続きます。日付は、いま再開した場合のものです。",
     usesFrame: "{{frame}}を使います。{{year}}年の残りは{{remaining}}です。",
     shortTitle: "次の買付に残高が足りません",
     shortText:
