@@ -124,7 +124,7 @@ test("Home's card follows the review to a rejection, and then a second try to ap
 test("an answer is corrected from the review, in Japanese at 200% text", async ({ server, app }) => {
   const member = await newcomer(server);
   await completeDraft(server, member);
-  await app.open("/apply", { as: member, language: "ja", textScale: 2 });
+  await app.open("/open-account", { as: member, language: "ja", textScale: 2 });
   await expect(app.text("この内容でよろしいですか？")).toBeVisible();
   await app.checkScreen("apply-review-ja");
   await app.button(/^住所/).click();

@@ -41,7 +41,7 @@ test("sign-up says what is wrong beside each field, then goes on to the applicat
 
   await app.field("Login ID").fill("taro");
   await app.button("Create a login").click();
-  await expect(page).toHaveURL(/\/apply$/);
+  await expect(page).toHaveURL(/\/open-account$/);
 });
 
 test("a wrong password stays on the form, and the right one lasts through a restart", async ({

@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: "single", favicon: "./assets/icon.png" },
+  // The router strips this from any path that begins with it, so no route may be named "app…".
   experiments: { baseUrl: "/app" },
   plugins: [
     ["expo-router", { sitemap: false }],

@@ -11,7 +11,10 @@ const at = (hour, minute, value = 1) => ({ at: instantOf("2027-01-08", hour, min
 
 describe("layout", () => {
   test("days are spaced by time, and the values of every line fill the height", () => {
-    const { xs, yOf } = layOut([on("2027-01-08", 10, 0), on("2027-01-12", 30, 5), on("2027-01-13", 40, 9)], { ...BOX, right: 100 });
+    const { xs, yOf } = layOut([on("2027-01-08", 10, 0), on("2027-01-12", 30, 5), on("2027-01-13", 40, 9)], {
+      ...BOX,
+      right: 100,
+    });
     expect(xs).toEqual([0, 80, 100]);
     expect([0, 10, 40].map(yOf)).toEqual([100, 75, 0]);
   });
@@ -39,17 +42,30 @@ describe("layout", () => {
     expect(extremesOf([...flat, on("2027-01-12", 9), on("2027-01-13", 3)])).toEqual({ high: 2, low: 3 });
   });
 
-  test.each([[-50, 0], [4, 0], [6, 1], [54, 1], [56, 2], [900, 2]])("a finger at %d picks point %d", (x, index) => {
+  test.each([
+    [-50, 0],
+    [4, 0],
+    [6, 1],
+    [54, 1],
+    [56, 2],
+    [900, 2],
+  ])("a finger at %d picks point %d", (x, index) => {
     expect(nearestIndex([0, 10, 100], x)).toBe(index);
   });
 });
 
 describe("a five-year daily saver", () => {
-  const points = Array.from({ length: 1222 }, (_, day) => ({ at: day, values: [day === 700 ? 0 : 100 + (day % 7)] }));
+  const points = Array.from({ length: 1222 }, (_, day) => ({
+    at: day,
+    values: [day === 700 ? 0 : 100 + (day % 7)],
+  }));
   const layout = layOut(points, BOX);
 
   test("the line is thinned to its width and still reaches the crash", () => {
-    const corners = linePath(points.map(({ values }) => values[0]), layout).split("L");
+    const corners = linePath(
+      points.map(({ values }) => values[0]),
+      layout,
+    ).split("L");
     expect(corners.length).toBeLessThan(BOX.right);
     expect(corners).toContain("193.8,100");
   });
@@ -57,7 +73,10 @@ describe("a five-year daily saver", () => {
   test("their buys are one band, broken only where the plan was paused", () => {
     const buys = points.map((_, index) => index).filter((index) => index < 400 || index > 600);
     expect(marksPath(buys, "buy", points, layout, 120)).toBe("M0.0,120H110.6M166.4,120H338.1");
-    expect(spansOf([1, 2, 9], 3)).toEqual([[1, 2], [9, 9]]);
+    expect(spansOf([1, 2, 9], 3)).toEqual([
+      [1, 2],
+      [9, 9],
+    ]);
   });
 
   test("a few sales are pointers, and two that would overlap are drawn once", () => {
@@ -82,7 +101,9 @@ describe("a price history", () => {
   });
 
   test("measures a day from the previous close, and a longer range from its first price", () => {
-    expect([openingOf(days, "1D", 90), openingOf(days, "1M", 90), openingOf(days, "1D", null)]).toEqual([90, 100, 100]);
+    expect([openingOf(days, "1D", 90), openingOf(days, "1M", 90), openingOf(days, "1D", null)]).toEqual([
+      90, 100, 100,
+    ]);
   });
 
   test("is only called a year old when it is", () => {
@@ -97,9 +118,17 @@ describe("a price history", () => {
 });
 
 test("compared funds start together on the youngest's first day, and a missing day keeps its last price", () => {
-  const history = (prices) => Object.entries(prices).map(([day, price]) => ({ ts: `2027-01-${day}T21:00:00+09:00`, price }));
-  const compared = sideBySide([history({ 12: 50, 13: 100, 14: 110, 15: 120 }), history({ 13: 200, 15: 150 })]);
-  expect(compared.map(({ values }) => values)).toEqual([[0, 0], [10, 0], [20, -25]]);
+  const history = (prices) =>
+    Object.entries(prices).map(([day, price]) => ({ ts: `2027-01-${day}T21:00:00+09:00`, price }));
+  const compared = sideBySide([
+    history({ 12: 50, 13: 100, 14: 110, 15: 120 }),
+    history({ 13: 200, 15: 150 }),
+  ]);
+  expect(compared.map(({ values }) => values)).toEqual([
+    [0, 0],
+    [10, 0],
+    [20, -25],
+  ]);
   expect(compared[0].at).toBe(instantOf("2027-01-13"));
   expect(sideBySide([history({ 12: 50 }), []])).toEqual([]);
 });

@@ -5,7 +5,9 @@ import { fill, openApp, press, server } from "./support/app";
 test("a member signs in, links an account, finds a fund and buys ¥100 of it", async () => {
   const login = { loginId: randomUUID(), password: "a quiet savings jar" };
   const broker = { loginId: randomUUID(), password: "the firm's own password" };
-  const member = server.as((await server.visitor.post("/auth/sign-up", { ...login, displayName: "Hana" })).token);
+  const member = server.as(
+    (await server.visitor.post("/auth/sign-up", { ...login, displayName: "Hana" })).token,
+  );
   await server.operator.post("/practice/logins", { ...broker, cashYen: 10_000 });
 
   openApp("/");
@@ -21,7 +23,11 @@ test("a member signs in, links an account, finds a fund and buys ¥100 of it", a
   await press("Continue");
   // Does what the WebView would when "Allow" is pressed on the firm's page.
   const consentPage = await waitFor(() => screen.UNSAFE_getByType("WebView"));
-  await fetch(consentPage.props.source.uri, { method: "POST", body: new URLSearchParams({ answer: "allow" }).toString(), headers: { "content-type": "application/x-www-form-urlencoded" } });
+  await fetch(consentPage.props.source.uri, {
+    method: "POST",
+    body: new URLSearchParams({ answer: "allow" }).toString(),
+    headers: { "content-type": "application/x-www-form-urlencoded" },
+  });
   fireEvent(consentPage, "load");
   await screen.findByText("Account linked");
   await press("Done");
@@ -35,7 +41,9 @@ test("a member signs in, links an account, finds a fund and buys ¥100 of it", a
   await press("Place buy order");
 
   expect(await screen.findByText("Your first order is in")).toBeOnTheScreen();
-  expect((await member.get("/orders")).items).toMatchObject([{ code: "WORLD", amountYen: 100, status: "pending" }]);
+  expect((await member.get("/orders")).items).toMatchObject([
+    { code: "WORLD", amountYen: 100, status: "pending" },
+  ]);
 });
 
 test("acceptance 2: 99 yen keeps the button off and shows the minimum", async () => {
@@ -57,8 +65,12 @@ test("acceptance 3: a daily ¥100 NISA plan is listed as active from the next bu
   await press("Back");
 
   // Made on Friday 8 January; Monday the 11th is a holiday.
-  expect(await screen.findByTestId("plan-card")).toHaveTextContent(/¥100 every business day.*Active.*NISA.*Tue, Jan 12/);
-  expect((await member.get("/plans")).items).toMatchObject([{ status: "active", account: "nisa", nextRun: "2027-01-12" }]);
+  expect(await screen.findByTestId("plan-card")).toHaveTextContent(
+    /¥100 every business day.*Active.*NISA.*Tue, Jan 12/,
+  );
+  expect((await member.get("/plans")).items).toMatchObject([
+    { status: "active", account: "nisa", nextRun: "2027-01-12" },
+  ]);
 });
 
 test("acceptance 4: a purchase over the NISA allowance is refused, and makes no order", async () => {

@@ -56,13 +56,13 @@ export function ApplicationCard({ style }: { style?: StyleProp<ViewStyle> }): Re
 function NextStep({ application: { status, reason } }: { application: Application }): ReactNode {
   const t = useApplicationStatusStrings();
   const session = useSessionStrings();
-  const offer = (label: string, path: "/apply" | "/link" | "/deposit"): ReactNode => (
+  const offer = (label: string, path: "/open-account" | "/link" | "/deposit"): ReactNode => (
     <Button kind="outline" label={label} onPress={() => router.push(path)} />
   );
   if (status === "draft") {
     return (
       <>
-        {offer(t("resume"), "/apply")}
+        {offer(t("resume"), "/open-account")}
         <Button kind="quiet" label={session("linkAccount")} onPress={() => router.push("/link")} />
       </>
     );
@@ -71,7 +71,7 @@ function NextStep({ application: { status, reason } }: { application: Applicatio
   if (status !== "rejected" || reason === "not_eligible") return null;
   return reason === "already_customer"
     ? offer(session("linkAccount"), "/link")
-    : offer(t("reapply"), "/apply");
+    : offer(t("reapply"), "/open-account");
 }
 
 const styles = StyleSheet.create({

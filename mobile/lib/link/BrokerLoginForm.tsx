@@ -82,7 +82,9 @@ export function BrokerLoginForm({ loginId, problem, busy, onSubmit }: BrokerLogi
           action={{ label: t("useSample"), onPress: () => reset(SAMPLE_BROKER_LOGIN) }}
         />
       )}
-      {!holder && <Button kind="quiet" label={t("openInstead")} onPress={() => router.replace("/apply")} />}
+      {!holder && (
+        <Button kind="quiet" label={t("openInstead")} onPress={() => router.replace("/open-account")} />
+      )}
     </StepScreen>
   );
 }

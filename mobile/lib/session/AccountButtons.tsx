@@ -9,10 +9,11 @@ import { sessionToken } from "./token";
 export function AccountButtons(): ReactNode {
   const t = useSessionStrings();
   const signedIn = useStore(sessionToken) !== null;
-  const go = (next: "apply" | "link"): void => router.push(signedIn ? `/${next}` : `/sign-up?next=${next}`);
+  const go = (next: "open-account" | "link"): void =>
+    router.push(signedIn ? `/${next}` : `/sign-up?next=${next}`);
   return (
     <>
-      <Button label={t("openAccount")} onPress={() => go("apply")} />
+      <Button label={t("openAccount")} onPress={() => go("open-account")} />
       <Button kind="outline" label={t("linkAccount")} onPress={() => go("link")} />
     </>
   );

@@ -10,7 +10,8 @@ export const useSessionStrings = defineStrings({
     signInWhy: "Sign in with your Kotsubu login.",
     signUpTitle: "Create your login",
     signUpWhy: "It is free, and lets you star stocks and join the community.",
-    "signUpWhy.apply": "First, a login for this app. Your application comes next, and is saved as you go.",
+    "signUpWhy.open-account":
+      "First, a login for this app. Your application comes next, and is saved as you go.",
     "signUpWhy.link": "First, a login for this app. You will enter your brokerage ID after this.",
     loginId: "Login ID",
     loginIdHint: "An email address, or any ID you will remember",
@@ -45,7 +46,7 @@ export const useSessionStrings = defineStrings({
     signInWhy: "KotsubuのログインIDでログインしてください。",
     signUpTitle: "ログインIDをつくる",
     signUpWhy: "登録は無料です。お気に入りやコミュニティが使えるようになります。",
-    "signUpWhy.apply": "まず、このアプリのログインIDをつくります。続いて口座の申し込みに進みます。",
+    "signUpWhy.open-account": "まず、このアプリのログインIDをつくります。続いて口座の申し込みに進みます。",
     "signUpWhy.link": "まず、このアプリのログインIDをつくります。証券口座のIDはこのあと入力します。",
     loginId: "ログインID",
     loginIdHint: "メールアドレスか、覚えやすいID",

@@ -9,7 +9,7 @@ import { writeSecret } from "./vault";
 
 interface Entry {
   /** Where the visitor was heading when asked for a login. */
-  next: "apply" | "link" | undefined;
+  next: "open-account" | "link" | undefined;
   enter: (reply: Reply<typeof signIn>) => Promise<void>;
   switchTo: (path: "/sign-in" | "/sign-up") => void;
 }
@@ -17,7 +17,7 @@ interface Entry {
 /** What sign-in and sign-up share: starting the session, then going on or back. */
 export function useEntry(): Entry {
   const asked = useLocalSearchParams().next;
-  const next = asked === "apply" || asked === "link" ? asked : undefined;
+  const next = asked === "open-account" || asked === "link" ? asked : undefined;
   return {
     next,
     switchTo: (pathname) => router.replace({ pathname, params: next && { next } }),

@@ -34,7 +34,11 @@ export function LinkSection({ link }: { link: BrokerLink | null }): ReactNode {
     <Section title={t("account")}>
       {link === null || link.status === "revoked" ? (
         <>
-          <ListRow icon="plus-circle" title={tSession("openAccount")} onPress={() => router.push("/apply")} />
+          <ListRow
+            icon="plus-circle"
+            title={tSession("openAccount")}
+            onPress={() => router.push("/open-account")}
+          />
           <ListRow icon="link" title={tSession("linkAccount")} onPress={() => router.push("/link")} />
         </>
       ) : (

@@ -38,8 +38,8 @@ export function SettingsScreen(): ReactNode {
           <LinkSection link={link} />
           <Section title={t("more")}>
             <ListRow icon="bell" title={t("alerts")} onPress={() => router.push("/alerts")} />
-<ListRow icon="slash" title={t("blocked")} onPress={() => router.push("/community/blocked")} />
-<ListRow icon="file-text" title={t("terms")} onPress={() => router.push("/community/terms")} />
+            <ListRow icon="slash" title={t("blocked")} onPress={() => router.push("/community/blocked")} />
+            <ListRow icon="file-text" title={t("terms")} onPress={() => router.push("/community/terms")} />
             {user.role === "moderator" && (
               <ListRow icon="shield" title={t("moderation")} onPress={() => router.push("/moderation")} />
             )}
