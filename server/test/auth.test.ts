@@ -91,6 +91,14 @@ describe("guessing", () => {
     expect(await guess("nobody-has-this", "192.0.2.1", 15)).toEqual(expected);
   });
 
+  test("a burst of right passwords is not guessing", async () => {
+    const { loginId } = await newcomer(server);
+    const replies = await Promise.all(
+      Array.from({ length: 24 }, () => signIn({ loginId, password: PASSWORD })),
+    );
+    expect(replies.map(({ status }) => status)).toEqual(Array(24).fill(200));
+  });
+
   test("one stranger does not lock the owner out of a new phone", async () => {
     const { loginId } = await newcomer(server);
     await guess(loginId, "192.0.2.2", 80);
@@ -150,6 +158,22 @@ describe("tokens", () => {
     expect([await statusOfMe(first.token), await statusOfMe(second)]).toEqual([200, 401]);
     expect((await signIn({ loginId: first.loginId, password: PASSWORD })).status).toBe(401);
     expect((await signIn({ loginId: first.loginId, password: "a newer phrase" })).status).toBe(200);
+  });
+
+  test("whoever keeps signing in with the old password during a change is left with no session", async () => {
+    const member = await newcomer(server);
+    async function keepSigningIn(address: string) {
+      const tokens = [];
+      for (let tries = 0; tries < 40; tries++) {
+        const { body } = await signIn({ loginId: member.loginId, password: PASSWORD }, address);
+        if (!body.token) break;
+        tokens.push(body.token);
+      }
+      return tokens;
+    }
+    const thieves = Promise.all(["192.0.2.20", "192.0.2.21", "192.0.2.22"].map(keepSigningIn));
+    await member.post("/auth/password", { currentPassword: PASSWORD, newPassword: "a newer phrase" });
+    expect(await Promise.all((await thieves).flat().map(statusOfMe))).not.toContain(200);
   });
 
   test("a token expires by the real clock, not the market's", async () => {

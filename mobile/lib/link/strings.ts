@@ -4,7 +4,7 @@ export const useLinkStrings = defineStrings({
   en: {
     title: "Link account",
     question: "What is your brokerage login?",
-    why: "The firm will ask for your consent next. Kotsubu never keeps this password.",
+    why: "The firm will ask for your consent next. This password is only passed on to it, never saved.",
     loginId: "Brokerage login ID",
     password: "Brokerage password",
     loginIdMissing: "Enter your brokerage login ID",
@@ -21,7 +21,7 @@ export const useLinkStrings = defineStrings({
   ja: {
     title: "口座の連携",
     question: "証券口座のログイン情報を入力してください",
-    why: "次に、証券会社の同意画面が開きます。Kotsubuはこのパスワードを保存しません。",
+    why: "次に、証券会社の同意画面が開きます。ここで入力したパスワードは保存しません。",
     loginId: "証券口座のログインID",
     password: "証券口座のパスワード",
     loginIdMissing: "ログインIDを入力してください",

@@ -9,8 +9,9 @@ import { route } from "../http/route";
 import { revokeLink, stopPlans } from "./link/unlink";
 
 const PERSONAL_TABLES = [
-  "sessions",
+  // Before the sessions, so that a sign-in under way either fails or is caught.
   "credentials",
+  "sessions",
   "applications",
   "favourites",
   "alertSettings",

@@ -8,7 +8,6 @@ import {
   signUp,
 } from "@kotsubu/core/api/auth";
 import { DONE } from "@kotsubu/core/api/common";
-import type { Reply } from "@kotsubu/core/api/endpoint";
 import { refuseUnsafeProfile } from "@kotsubu/core/community/screening";
 import { bioRefusal, displayNameRefusal, loginIdRefusal, passwordRefusal } from "@kotsubu/core/members/rules";
 import { Refusal, type RefusalCode } from "@kotsubu/core/refusal";
@@ -20,8 +19,8 @@ import { networkOf } from "../limits/network";
 import { countAttempt } from "../limits/strict";
 import { createMember, loginIdOf, readUser } from "./members";
 import { hashPassword } from "./passwords";
-import { issueToken, revokeOtherTokens, revokeTokens } from "./sessions";
-import { confirmPassword, proveCredentials, rememberSource } from "./sign-in";
+import { revokeOtherTokens, revokeTokens } from "./sessions";
+import { confirmPassword, signInWith, startSession } from "./sign-in";
 import { GUESS_WINDOW_MS } from "./throttle";
 
 const SIGN_UPS_FROM_ONE_ADDRESS = 500;
@@ -33,14 +32,6 @@ function refuseIf(code: RefusalCode | null): void {
 export function authRoutes(app: FastifyInstance): void {
   const { context } = app;
   const { db, clock } = context;
-
-  async function signedIn(userId: string, address: string): Promise<Reply<typeof signIn>> {
-    return {
-      token: await issueToken(db, userId),
-      user: await readUser(db, userId),
-      deviceKey: await rememberSource(db, userId, address),
-    };
-  }
 
   route(app, signUp, async ({ body, request }) => {
     const { loginId, password, displayName } = body;
@@ -54,13 +45,12 @@ export function authRoutes(app: FastifyInstance): void {
       windowMs: GUESS_WINDOW_MS,
     });
     const user = await createMember(db, { ...body, createdAt: clock.now() });
-    return signedIn(user.id, networkOf(request.ip));
+    return startSession(db, user.id, networkOf(request.ip));
   });
 
-  route(app, signIn, async ({ body: { loginId, password, deviceKey }, request }) => {
-    const address = networkOf(request.ip);
-    return signedIn(await proveCredentials(db, loginId, password, { address, deviceKey }), address);
-  });
+  route(app, signIn, ({ body: { loginId, password, deviceKey }, request }) =>
+    signInWith(db, loginId, password, { address: networkOf(request.ip), deviceKey }),
+  );
 
   route(app, signOut, async ({ member }) => {
     await revokeTokens(context, member.id, member.tokenHash);
@@ -98,7 +88,12 @@ export function authRoutes(app: FastifyInstance): void {
       displayName: tidyLine(displayName),
       bio: bio && countCharacters(bio) > 0 ? tidyText(bio) : null,
     };
-    await db.updateTable("users").set(profile).where("id", "=", member.id).execute();
+    await db
+      .updateTable("users")
+      .set(profile)
+      .where("id", "=", member.id)
+      .where("deletedAt", "is", null)
+      .execute();
     return { ...current, ...profile };
   });
 }

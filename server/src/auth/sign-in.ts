@@ -1,82 +1,53 @@
-import { hash, randomBytes } from "node:crypto";
-import { DAY_MS } from "@kotsubu/core/calendar/day";
+import type { signIn } from "@kotsubu/core/api/auth";
+import type { Reply } from "@kotsubu/core/api/endpoint";
 import { foldLoginId } from "@kotsubu/core/members/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { readUser } from "./members";
 import { passwordMatches } from "./passwords";
-import type { Member } from "./sessions";
-import { GUESSES_FROM_ONE_SOURCE, throttleGuess, type Allowance } from "./throttle";
+import { issueToken, type Member } from "./sessions";
+import { allowancesFor, rememberSource, type Source } from "./sources";
+import { GUESSES_FROM_ONE_SOURCE, throttleGuess } from "./throttle";
 
-const KNOWN_SOURCE_LIFE_MS = 365 * DAY_MS;
-const GUESSES_FROM_ALL_STRANGERS = 50;
-const SIGN_INS_FROM_ONE_ADDRESS = 600;
+type SignedIn = Reply<typeof signIn>;
 
-/** Where a sign-in comes from. */
-export interface Source {
-  address: string;
-  deviceKey?: string | null;
+export async function startSession(db: Db, userId: string, address: string): Promise<SignedIn> {
+  return {
+    token: await issueToken(db, userId),
+    user: await readUser(db, userId),
+    deviceKey: await rememberSource(db, userId, address),
+  };
 }
 
-const addressHash = (address: string): string => hash("sha256", `address ${address}`);
-const deviceHash = (deviceKey: string): string => hash("sha256", `device ${deviceKey}`);
-
-/** Remembers a source that has proved the password, and gives the key that its device keeps. */
-export async function rememberSource(db: Db, userId: string, address: string): Promise<string> {
-  const deviceKey = randomBytes(32).toString("base64url");
-  const expiresAt = Date.now() + KNOWN_SOURCE_LIFE_MS;
-  await db
-    .insertInto("knownSources")
-    .values(
-      [addressHash(address), deviceHash(deviceKey)].map((sourceHash) => ({ userId, sourceHash, expiresAt })),
-    )
-    .onConflict((conflict) => conflict.columns(["userId", "sourceHash"]).doUpdateSet({ expiresAt }))
-    .execute();
-  return deviceKey;
-}
-
-/** A device or address that has signed in before has its own allowance, which strangers elsewhere cannot use up. */
-async function allowancesFor(
-  db: Db,
-  loginId: string,
-  { address, deviceKey }: Source,
-): Promise<[Allowance, ...Allowance[]]> {
-  const [ofAddress, ofDevice] = [addressHash(address), deviceHash(deviceKey ?? "")];
-  const known = await db
-    .selectFrom("knownSources")
-    .innerJoin("credentials", "credentials.userId", "knownSources.userId")
-    .select("sourceHash")
-    .where("loginId", "=", loginId)
-    .where("sourceHash", "in", [ofAddress, ofDevice])
-    .execute();
-  const own = (source: string): Allowance => ({
-    key: `sign-in:${source}:${loginId}`,
-    limit: GUESSES_FROM_ONE_SOURCE,
-  });
-  if (known.some(({ sourceHash }) => sourceHash === ofDevice)) return [own(ofDevice)];
-  const anyId = { key: `sign-in-address:${address}`, limit: SIGN_INS_FROM_ONE_ADDRESS };
-  const strangers = { key: `sign-in-strangers:${loginId}`, limit: GUESSES_FROM_ALL_STRANGERS };
-  return known.length > 0 ? [own(ofAddress), anyId] : [own(ofAddress), anyId, strangers];
-}
-
-/** The ID of the member whose credentials these are. An unknown ID is answered and throttled like a known one. */
-export async function proveCredentials(
+/** An unknown ID is answered and throttled like a known one. */
+export async function signInWith(
   db: Db,
   typedId: string,
   password: string,
   source: Source,
-): Promise<string> {
+): Promise<SignedIn> {
   const loginId = foldLoginId(typedId);
-  const userId = await throttleGuess(db, await allowancesFor(db, loginId, source), async () => {
+  const proved = await throttleGuess(db, await allowancesFor(db, loginId, source), async () => {
     const stored = await db
       .selectFrom("credentials")
       .selectAll()
       .where("loginId", "=", loginId)
       .executeTakeFirst();
-    return (await passwordMatches(stored?.passwordHash, password)) ? stored?.userId : undefined;
+    return (await passwordMatches(stored?.passwordHash, password)) && stored;
   });
-  if (!userId) throw new Refusal("wrong_credentials");
-  return userId;
+  if (!proved) throw new Refusal("wrong_credentials");
+  return db.transaction().execute(async (trx) => {
+    // A password that was changed while this one was being checked must not leave a session behind.
+    await trx
+      .selectFrom("credentials")
+      .select("userId")
+      .where("userId", "=", proved.userId)
+      .where("passwordHash", "=", proved.passwordHash)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => new Refusal("wrong_credentials"));
+    return startSession(trx, proved.userId, source.address);
+  });
 }
 
 /** Asks a signed-in member for the password again. A practice member who was handed a token has none to give. */

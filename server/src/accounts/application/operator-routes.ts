@@ -8,35 +8,34 @@ import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import { z } from "zod";
+import { pageFrom, readCursor } from "../../http/paging";
 import { route } from "../../http/route";
 import { applyVerdict, sentApplication } from "./decide";
 import { applicationOf, AWAITING_DECISION, detailsOf, readPhoto } from "./store";
 
-const CursorSchema = z.tuple([z.coerce.number().int(), z.uuid()]);
+const CursorSchema = z
+  .string()
+  .transform((cursor) => cursor.split("_"))
+  .pipe(z.tuple([z.coerce.number<string>().int(), z.uuid()]));
 
 export function applicationOperatorRoutes(app: FastifyInstance): void {
   const { context } = app;
   const { db, keys } = context;
 
   route(app, listApplications, async ({ query: { status, cursor, limit } }) => {
-    const after = cursor === undefined ? undefined : CursorSchema.safeParse(cursor.split("_"));
-    if (after?.error) throw new Refusal("malformed", { detail: "cursor: it is not one that this list gave" });
+    const after = readCursor(CursorSchema, cursor);
     const rows = await db
       .selectFrom("applications")
       .selectAll()
       .where("status", "in", status ? [status] : AWAITING_DECISION)
       .$if(after !== undefined, (page) =>
-        page.where(sql<boolean>`(submitted_at, id) > (${sql.join(after!.data)})`),
+        page.where(sql<boolean>`(submitted_at, id) > (${sql.join(after!)})`),
       )
       .orderBy("submittedAt")
       .orderBy("id")
       .limit(limit + 1)
       .execute();
-    const last = rows.length > limit && rows[limit - 1];
-    return {
-      items: rows.slice(0, limit).map(applicationOf),
-      nextCursor: last ? `${last.submittedAt}_${last.id}` : null,
-    };
+    return pageFrom(rows, limit, ({ submittedAt, id }) => `${submittedAt}_${id}`, applicationOf);
   });
 
   route(app, inspectApplication, async ({ params, request }) => {

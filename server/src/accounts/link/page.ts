@@ -10,7 +10,7 @@ const STYLE = `
 *{box-sizing:border-box;margin:0}
 body{background:var(--page);color:var(--main);font:500 .9375rem/1.55 system-ui,sans-serif;overflow-wrap:anywhere}
 main{display:flex;flex-direction:column;gap:12px;min-height:100vh;max-width:560px;margin:auto;padding:12px 20px}
-h1{font-size:1.5rem;line-height:1.3}
+h1{font-size:1.5rem;line-height:1.3;word-break:auto-phrase}
 p{color:var(--quiet)}
 ul{padding:0;list-style:none}
 li{padding:14px 0;border-bottom:1px solid var(--line);font-weight:600}
