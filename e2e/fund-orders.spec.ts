@@ -15,7 +15,11 @@ test("acceptance 2: 99 yen keeps the button off and shows the minimum", async ({
   await expect(app.button("Review order")).toBeEnabled();
 });
 
-test("acceptance 4: a fund purchase over the NISA allowance makes no order", async ({ server, app, page }) => {
+test("acceptance 4: a fund purchase over the NISA allowance makes no order", async ({
+  server,
+  app,
+  page,
+}) => {
   await listFundAndShare(server);
   const member = await server.newMember({ cashYen: 10_000, nisaUsedYen: 2_399_000 });
   await app.open(`/trade/${FUND}`, { as: member });
@@ -39,8 +43,15 @@ test("a first ¥100 purchase is followed from the keypad to its receipt", async 
   await app.checkScreen("fund-entry");
 
   await app.button("Review order").click();
-  await expect(page.getByRole("dialog")).toContainText(/Cancel untilJan 8, 15:30.*Tue, Jan 12.*Mon, Jan 18/);
+  await expectText(
+    page,
+    "key-dates",
+    "Cancel untilJan 8, 15:30",
+    "Priced onTue, Jan 12",
+    "Settles onMon, Jan 18",
+  );
   await expect(app.button("Place buy order")).toBeDisabled();
+  await app.settle();
   await app.button("Read it").click();
   await expect(page.getByRole("heading", { name: "Prospectus" })).toBeVisible();
   await app.settle();
@@ -139,7 +150,12 @@ test("a fund held in both NISA frames is sold from the chosen one", async ({ ser
   await app.button("Review order").click();
   await app.button("Place sell order").click();
   await expect(app.text("Order received")).toBeVisible();
-  expect((await ordersOf(member))[0]).toMatchObject({ side: "sell", frame: "tsumitate", units: 500, taxYen: 0 });
+  expect((await ordersOf(member))[0]).toMatchObject({
+    side: "sell",
+    frame: "tsumitate",
+    units: 500,
+    taxYen: 0,
+  });
 });
 
 test.describe("in late December", () => {
@@ -147,7 +163,9 @@ test.describe("in late December", () => {
 
   test("the confirm sheet says when an order uses next year's NISA", async ({ server, app, page }) => {
     await server.addInstrument(FUND, { priceLag: 1, settlementLag: 4 }, { "2024-12-20": 27_000 });
-    await app.open(`/trade/${FUND}`, { as: await server.newMember({ cashYen: 10_000, nisaUsedYen: 400_000 }) });
+    await app.open(`/trade/${FUND}`, {
+      as: await server.newMember({ cashYen: 10_000, nisaUsedYen: 400_000 }),
+    });
     await app.button("¥1,000").click();
     await app.button("Review order").click();
     await expectText(page, "account", "NISA growth, 2024", "¥1,999,000");

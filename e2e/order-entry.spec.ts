@@ -63,7 +63,8 @@ test("a visitor is invited to open an account instead", async ({ server, app }) 
 
 for (const language of ["en", "ja"] as const) {
   test(`¥1,234,567,890 and a long name fit at 200% text (${language})`, async ({ server, app, page }) => {
-    const name = "グローバル・サステナブル・インフラストラクチャー株式インデックスファンド（為替ヘッジなし・年１回決算型）";
+    const name =
+      "グローバル・サステナブル・インフラストラクチャー株式インデックスファンド（為替ヘッジなし・年１回決算型）";
     await server.addInstrument(FUND, { name }, { "2027-01-07": 30_834, "2027-01-08": 30_834 });
     const member = await server.newMember({ cashYen: 2_469_135_780 });
     const order = await buy(member, { code: FUND, amountYen: 1_234_567_890 });

@@ -24,7 +24,11 @@ test("acceptance 1: two shares at ¥2,500 cost ¥5,000 with no commission", asyn
   await app.checkScreen("share-receipt");
 });
 
-test("acceptance 4: a share purchase over the NISA allowance makes no order", async ({ server, app, page }) => {
+test("acceptance 4: a share purchase over the NISA allowance makes no order", async ({
+  server,
+  app,
+  page,
+}) => {
   await tick(server, 2000);
   const member = await server.newMember({ cashYen: 10_000, nisaUsedYen: 2_399_000 });
   await app.open(`/trade/${SHARE}`, { as: member });
@@ -37,7 +41,11 @@ test("acceptance 4: a share purchase over the NISA allowance makes no order", as
   await expect(app.button("Review order")).toBeEnabled();
 });
 
-test("the estimate follows the live price, and a full unit shows its commission", async ({ server, app, page }) => {
+test("the estimate follows the live price, and a full unit shows its commission", async ({
+  server,
+  app,
+  page,
+}) => {
   await app.open(`/trade/${SHARE}`, { as: await server.newMember({ cashYen: 1_000_000 }) });
   await keyIn(page, "100");
   await expectText(page, "estimate", "Estimated cost ¥250,275 · Commission ¥275");
@@ -45,7 +53,11 @@ test("the estimate follows the live price, and a full unit shows its commission"
   await expectText(page, "estimate", "Estimated cost ¥300,330 · Commission ¥330");
 });
 
-test("short of cash, the shortfall is deposited and the order is still there", async ({ server, app, page }) => {
+test("short of cash, the shortfall is deposited and the order is still there", async ({
+  server,
+  app,
+  page,
+}) => {
   const member = await server.newMember({ cashYen: 1000 });
   await app.open(`/trade/${SHARE}`, { as: member });
   await keyIn(page, "2");

@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { brokerLogin, link, newcomer } from "../../server/test/support/accounts";
 import { withRequestId } from "../../server/test/support/client";
 import type { TestServer } from "../../server/test/support/server";
 
@@ -12,11 +13,25 @@ export async function listFundAndShare(server: TestServer, navs = {}) {
     { name: "All-World Index", priceLag: 1, settlementLag: 4, tsumitate: true },
     { "2027-01-07": 30834, ...navs },
   );
-  await server.addInstrument(SHARE, { name: "Hikari Motors", class: "jp_stock", unitSize: 100 }, { "2027-01-07": 2500 });
+  await server.addInstrument(
+    SHARE,
+    { name: "Hikari Motors", class: "jp_stock", unitSize: 100 },
+    { "2027-01-07": 2500 },
+  );
+}
+
+/** A member with a password, linked to a brokerage account on these terms. */
+export async function linkedMember(server: TestServer, terms: object) {
+  const member = await newcomer(server);
+  await link(member, await brokerLogin(server, terms));
+  return member;
 }
 
 export function buy(member, order: object) {
-  return member.post("/orders", withRequestId({ side: "buy", account: "taxable", acceptProspectus: true, ...order }));
+  return member.post(
+    "/orders",
+    withRequestId({ side: "buy", account: "taxable", acceptProspectus: true, ...order }),
+  );
 }
 
 export function tick(server: TestServer, price: number) {

@@ -30,7 +30,12 @@ export function unrealised(
 ): Record<"costYen" | "valueYen" | "gainYen" | "gainPct", number> {
   const costYen = sumOf(holdings, (holding) => holding.costYen);
   const valueYen = sumOf(holdings, (holding) => holding.marketValueYen);
-  return { costYen, valueYen, gainYen: valueYen - costYen, gainPct: gainPercent(valueYen - costYen, costYen) };
+  return {
+    costYen,
+    valueYen,
+    gainYen: valueYen - costYen,
+    gainPct: gainPercent(valueYen - costYen, costYen),
+  };
 }
 
 /** Slices that add up to total assets. Cash takes in holds and proceeds on their way. */

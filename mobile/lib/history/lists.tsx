@@ -68,6 +68,7 @@ export function TransferList({ days, empty }: ListProps): ReactNode {
       keyOf={(transfer) => String(transfer.id)}
       renderItem={({ kind, date, amountYen }) => (
         <ListRow
+          testID="transfer-row"
           title={t(kind)}
           subtitle={dates.day(date)}
           right={

@@ -43,7 +43,9 @@ export function BigAmount({ value, unit, label, invalid }: BigAmountProps): Reac
         tabular
         style={{ fontSize, letterSpacing: fontSize * -0.03 }}
       >
-        {unit === "yen" && <NativeText style={{ fontSize: fontSize * SYMBOL_SCALE }}>¥</NativeText>}
+        {unit === "yen" && (
+          <NativeText style={{ fontSize: fontSize * SYMBOL_SCALE, letterSpacing: 2 }}>¥</NativeText>
+        )}
         {digits}
         {word ? (
           <NativeText style={{ fontSize: fontSize * WORD_SCALE, letterSpacing: 0 }}>{word}</NativeText>

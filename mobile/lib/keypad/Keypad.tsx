@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
-import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
+import { Pressable, type PressableProps, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/lib/components/Icon";
 import { Text } from "@/lib/components/Text";
 import { radius, size, usePalette } from "@/lib/theme";
@@ -15,6 +15,7 @@ interface KeypadProps {
 }
 
 const HOLD_TO_CLEAR_MS = 400;
+const SHORT_SCREEN_HEIGHT = 740;
 
 export function Keypad({ value, onChange }: KeypadProps): ReactNode {
   const t = useKeypadStrings();
@@ -72,11 +73,12 @@ const Keys = memo(function Keys({ onKey }: { onKey: (key: PadKey) => void }): Re
 // A key shades at once, where a spring would still be running at the next press.
 function Key(props: PressableProps): ReactNode {
   const { fill } = usePalette();
+  const height = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? size.target : size.button;
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [styles.key, pressed && { backgroundColor: fill }]}
+      style={({ pressed }) => [styles.key, { height }, pressed && { backgroundColor: fill }]}
     />
   );
 }
@@ -85,7 +87,6 @@ const styles = StyleSheet.create({
   pad: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   key: {
     width: "33.3%",
-    height: size.button,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.card,

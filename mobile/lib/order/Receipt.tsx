@@ -24,7 +24,7 @@ export function Receipt({ order }: { order: Order }): ReactNode {
       : t(formula, { size, price: yenText(fillPrice), gross: own(order.grossYen) });
   const boughtUnits = formula === "sum.fundBuy";
   return (
-    <Section title={t(executed ? "receipt" : "estimate")}>
+    <Section title={t(executed ? "receipt" : "breakdown")}>
       <Card rows testID="receipt">
         {boughtUnits && units && fillPrice ? (
           <ValueRow

@@ -28,11 +28,14 @@ export function SumRows({ sum, stage, working, feeNote }: SumRowsProps): ReactNo
   const openTotal = isFund && !sells ? "total.buyFixed" : (`total.${side}Estimate` as const);
   return (
     <>
-      <ValueRow
-        label={t(sells ? "proceeds" : "amount")}
-        value={<Yen public={shown} value={sum.grossYen} />}
-        note={working}
-      />
+      {/* A fund is bought for exactly its total. */}
+      {(sells || !isFund) && (
+        <ValueRow
+          label={t(sells ? "proceeds" : "amount")}
+          value={<Yen public={shown} value={sum.grossYen} />}
+          note={working}
+        />
+      )}
       <ValueRow
         testID="fee"
         label={t(fee)}

@@ -9,6 +9,7 @@ import { useDates } from "@/lib/i18n/dates";
 import { yenText } from "@/lib/i18n/numbers";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
+import { KeyDates } from "./KeyDates";
 import { ProspectusCheck } from "./ProspectusCheck";
 import { ReviewRows } from "./ReviewRows";
 import { useTradeStrings } from "./strings";
@@ -43,6 +44,7 @@ export function Review({ ticket, draft, busy, failure, onConfirm }: ReviewProps)
         </Text>
         <Text tone="second">{nameOf(ticket)}</Text>
       </View>
+      <KeyDates ticket={ticket} side={draft.side} />
       <ReviewRows ticket={ticket} draft={draft} estimate={estimate} />
       <Text variant="caption" tone="quiet">
         {t(`promise.${isFund ? "fund" : "share"}${buys ? "Buy" : "Sell"}`, {

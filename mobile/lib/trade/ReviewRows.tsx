@@ -23,7 +23,7 @@ interface ReviewProps {
   estimate: Estimate;
 }
 
-/** Where the order goes, when each thing happens, and what it comes to. */
+/** Where the order goes, and what it comes to. */
 export function ReviewRows(props: ReviewProps): ReactNode {
   const t = useTradeStrings();
   const receipt = useOrderStrings();
@@ -52,7 +52,6 @@ export function ReviewRows(props: ReviewProps): ReactNode {
           value={t("about", { size })}
         />
       )}
-      <DateRows {...props} />
       <SumRows
         sum={{ ...estimate, side: draft.side, class: ticket.class }}
         stage="draft"
@@ -84,38 +83,5 @@ function AccountRow({ ticket, estimate: { frame, nisaLeftYen } }: ReviewProps): 
       value={t("nisaFrame", { frame: frames(frame), year })}
       note={notes.filter(Boolean).join("\n")}
     />
-  );
-}
-
-function DateRows({ ticket, draft }: ReviewProps): ReactNode {
-  const t = useTradeStrings();
-  const dates = useDates();
-  const { cancellable, acceptedAt } = ticket;
-  return (
-    <>
-      <ValueRow
-        label={t(cancellable ? "cancelUntil" : "cancelling")}
-        value={cancellable ? dates.dayAndTime(acceptedAt) : t("cannotCancel")}
-      />
-      {ticket.class === "fund" ? (
-        <ValueRow label={t("pricedOn")} value={dates.weekdayAndDay(ticket.pricingDate)} />
-      ) : (
-        <ValueRow
-          label={t("fills")}
-          beside={
-            <Explain
-              term="marketOrder"
-              figures={ticket.lastPrice ? { price: ticket.lastPrice } : undefined}
-            />
-          }
-          value={cancellable ? t("fillsLater", { time: dates.dayAndTime(acceptedAt) }) : t("fillsNow")}
-        />
-      )}
-      <ValueRow
-        label={t(draft.side === "buy" ? "settlesOn" : "usableFrom")}
-        beside={<Explain term="settlement" figures={ticket} />}
-        value={dates.weekdayAndDay(ticket.settlementDate)}
-      />
-    </>
   );
 }

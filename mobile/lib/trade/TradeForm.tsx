@@ -5,6 +5,8 @@ import { estimateOrder } from "@kotsubu/core/orders/estimate";
 import { type ReactNode, useCallback } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { Banner } from "@/lib/components/Banner";
+import { useDates } from "@/lib/i18n/dates";
 import { BigAmount } from "@/lib/keypad/BigAmount";
 import { EntryScreen } from "@/lib/keypad/EntryScreen";
 import { Keypad } from "@/lib/keypad/Keypad";
@@ -15,7 +17,6 @@ import { FrameChoice } from "./FrameChoice";
 import { Shortcuts } from "./Shortcuts";
 import { useTradeStrings } from "./strings";
 import { TicketHead } from "./TicketHead";
-import { Timing } from "./Timing";
 
 interface TradeFormProps {
   ticket: Ticket;
@@ -31,6 +32,7 @@ interface TradeFormProps {
 /** Prices every key press from the ticket, with the code that the server decides by. */
 export function TradeForm({ ticket, side, failure, notice, onEdit, onReview }: TradeFormProps): ReactNode {
   const t = useTradeStrings();
+  const dates = useDates();
   const { control, getValues, setValue } = useForm<{ entry: Entry }>({
     defaultValues: { entry: firstEntry(ticket, side) },
   });
@@ -49,6 +51,8 @@ export function TradeForm({ ticket, side, failure, notice, onEdit, onReview }: T
   const heldUnits = sellable(ticket).find(({ frame }) => frame === entry.frame)?.availableUnits ?? 0;
   const { size, measure } = entry.all ? { size: heldUnits, measure: countedIn(ticket) } : entry;
   const untouched = estimate.refusal === "quantity_invalid" && measure !== "yen";
+  const isFund = ticket.class === "fund";
+  const when = { priced: dates.shortDay(ticket.pricingDate), deadline: dates.dayAndTime(ticket.acceptedAt) };
 
   return (
     <EntryScreen
@@ -56,12 +60,14 @@ export function TradeForm({ ticket, side, failure, notice, onEdit, onReview }: T
       action={{ label: t("review"), onPress: () => onReview(draft) }}
       obstacle={untouched ? t(`enter.${measure}`) : estimate.refusal}
       failure={failure}
-      whatNext={t("whatNext")}
+      whatNext={t(isFund ? "next.fund" : ticket.cancellable ? "next.closed" : "next.open", when)}
     >
       {notice}
       <TicketHead ticket={ticket} />
       <FrameChoice ticket={ticket} side={side} value={entry.frame} onChange={chooseFrame} />
-      <Timing ticket={ticket} />
+      {!isFund && ticket.cancellable && (
+        <Banner icon="clock" text={t("closed", when)} style={styles.closed} />
+      )}
       <View style={styles.middle}>
         <BigAmount value={size} unit={measure} label={t(`by.${measure}`)} invalid={isTooMuch(estimate)} />
         <EstimateLines ticket={ticket} draft={draft} estimate={estimate} onChange={change} />
@@ -73,5 +79,6 @@ export function TradeForm({ ticket, side, failure, notice, onEdit, onReview }: T
 }
 
 const styles = StyleSheet.create({
+  closed: { marginTop: space.sm },
   middle: { flexGrow: 1, justifyContent: "center", paddingTop: space.sm },
 });
