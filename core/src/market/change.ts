@@ -1,7 +1,7 @@
 import type { PriceNow } from "../api/market";
 import { addDays, dayOf, isoOf, type Instant } from "../calendar/day";
-import { DECIMAL_SCALE, scaled } from "../money/exact";
 import type { Listing } from "./listing";
+import { movementBetween } from "./movement";
 import { dividedBySplit, indexOnOrBefore, latestPrice, splitFactorBetween, type KnownPrice } from "./prices";
 
 const NO_PRICE: PriceNow = {
@@ -23,10 +23,6 @@ function closeBefore(listing: Listing, latest: KnownPrice): number | null {
   return dividedBySplit(close, factorSince * latest.splitFactor);
 }
 
-export function percentChange(from: number, to: number): number {
-  return ((scaled(to) - scaled(from)) * 100) / scaled(from);
-}
-
 /** The price and the day's change that every route, socket message and alert shows at `now`. */
 export function priceNow(listing: Listing, now: Instant): PriceNow {
   const latest = latestPrice(listing, now);
@@ -35,6 +31,5 @@ export function priceNow(listing: Listing, now: Instant): PriceNow {
   const updatedAt = isoOf(latest.at);
   const prevClose = closeBefore(listing, latest);
   if (!prevClose) return { ...NO_PRICE, lastPrice, updatedAt };
-  const change = (scaled(lastPrice) - scaled(prevClose)) / DECIMAL_SCALE;
-  return { lastPrice, prevClose, change, changePct: percentChange(prevClose, lastPrice), updatedAt };
+  return { lastPrice, prevClose, ...movementBetween(prevClose, lastPrice), updatedAt };
 }
