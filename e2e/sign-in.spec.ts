@@ -72,9 +72,8 @@ test("a 401 wipes the token and the cache, and returns to Welcome", async ({ ser
   await app.open("/settings", { as: hana });
   await app.saved("/me");
   expect(await storedText(page)).toContain("Hana");
-  await page.reload();
+  await Promise.all([page.waitForResponse(/\/me$/), page.reload()]);
   await expect(app.text("Hana")).toBeVisible();
-  await page.waitForLoadState("networkidle");
 
   await server.as(hana.token).post("/auth/sign-out-everywhere");
   await app.button(/Edit profile/).click();

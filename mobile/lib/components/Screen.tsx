@@ -1,5 +1,5 @@
 import { useScrollToTop } from "expo-router";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -45,6 +45,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const refreshControl = usePullToRefresh(onRefresh);
+  const [roomHeight, setRoomHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = contentHeight > roomHeight + 1;
   useScrollToTop(scroller);
   return (
     <KeyboardAvoidingView
@@ -65,6 +68,8 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             onScroll={onScroll}
+            onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height || Infinity)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             scrollEventThrottle={32}
             contentContainerStyle={[styles.content, padded && styles.gutters, contentStyle]}
           >
@@ -73,7 +78,11 @@ export function Screen({
         ) : (
           <View style={[styles.fill, padded && styles.gutters, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: runsUnderFooter ? palette.hairline : palette.page }]}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -84,5 +93,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, width: "100%", maxWidth: size.page, alignSelf: "center" },
   content: { flexGrow: 1, paddingBottom: space.hero },
   gutters: { paddingHorizontal: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  footer: { borderTopWidth: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
 });

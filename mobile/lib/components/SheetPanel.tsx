@@ -56,6 +56,9 @@ export function SheetPanel({
           accessibilityLabel={null}
           topInset={insets.top + space.hero}
           enablePanDownToClose={!locked}
+          // Room to overdrag would hang below the screen, where a focused field could scroll it into view.
+          overDragResistanceFactor={0}
+          enableOverDrag={false}
           animationConfigs={RISE}
           handleComponent={null}
           backgroundComponent={null}

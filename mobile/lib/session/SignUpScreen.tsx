@@ -46,7 +46,7 @@ export function SignUpScreen(): ReactNode {
         name="loginId"
         label={t("loginId")}
         hint={t("loginIdHint")}
-        rule={loginIdRefusal}
+        rule={(typed) => (typed.trim() ? loginIdRefusal(typed) : t("loginIdMissing"))}
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}

@@ -51,10 +51,10 @@ export function DisplaySection(): ReactNode {
         value={chosen.riseColour}
         onChange={(riseColour) => setPreferences({ riseColour })}
         sample={
-          <>
+          <View style={styles.head}>
             <Change variant="caption" percent={1.2} />
             <Change variant="caption" percent={-0.8} />
-          </>
+          </View>
         }
       />
       <SwitchRow
@@ -69,6 +69,12 @@ export function DisplaySection(): ReactNode {
 
 const styles = StyleSheet.create({
   setting: { gap: space.sm, paddingVertical: space.sm },
-  head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    maxWidth: "100%",
+  },
   label: { flexGrow: 1, flexShrink: 1 },
 });
