@@ -8,6 +8,7 @@ import { keepCacheSaved, restoreCache } from "@/lib/api/savedCache";
 import { ToastHost } from "@/lib/components/Toast";
 import { useDocumentLanguage } from "@/lib/i18n/useDocumentLanguage";
 import { KeepPricesLive } from "@/lib/instrument/livePrices";
+import { KeepPostsFresh } from "@/lib/community/live/KeepPostsFresh";
 import { KeepFresh } from "@/lib/live/KeepFresh";
 import { durationMs } from "@/lib/theme";
 import { Themed } from "@/lib/theme/Themed";
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactNode {
           <Stack screenOptions={{ headerShown: false, animationDuration: durationMs.push }} />
           <ToastHost />
           <KeepFresh />
+          <KeepPostsFresh />
           <KeepPricesLive />
           <DeliverAlerts />
         </Themed>

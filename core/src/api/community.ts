@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MOVE_RANGES, POST_KINDS } from "../community/rules";
+import { MAX_SEARCH_LENGTH } from "../community/search";
 import { CodeSchema, DaySchema, Done, IdParams, InstantSchema, pageOf, PageQuery } from "./common";
 import { endpoint } from "./endpoint";
 import { AssetClassSchema, SideSchema } from "./money";
@@ -78,8 +79,8 @@ export type Post = z.infer<typeof PostSchema>;
 export type CommunityMessage =
   | ({
       type: "post.created" | "post.edited" | "post.hidden" | "post.restored" | "post.deleted";
-    } & Pick<Post, "id" | "parentId" | "kind" | "authorId">)
-  | { type: "member.changed" | "member.removed"; userId: string }
+    } & Pick<Post, "id" | "parentId" | "kind" | "authorId" | "code">)
+  | { type: "member.changed" | "member.removed" | "followers.changed"; userId: string }
   | { type: "moderation.changed" };
 
 /** A place in a list that is ordered by a sequence number. */
@@ -94,7 +95,7 @@ export type PositionPage = z.infer<typeof PositionQuery>;
 const FeedQuery = PositionQuery.extend({
   feed: z.enum(["latest", "following", "questions", "unanswered"]).default("latest"),
   code: CodeSchema.optional().describe("Only posts about this share or fund"),
-  q: z.string().max(200).optional().describe("Only posts that hold all of these words"),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional().describe("Only posts that hold all of these words"),
 });
 export type FeedRequest = z.infer<typeof FeedQuery>;
 export type Feed = FeedRequest["feed"];

@@ -32,3 +32,14 @@ export function complaintRefusal({
   if (problems.includes("too_long")) return "report_too_long";
   return problems[0] ? "report_reason_missing" : null;
 }
+
+/** A name and bio as the one text that a report is about. */
+export function profileTextOf({
+  displayName,
+  bio,
+}: {
+  displayName: string | null;
+  bio: string | null;
+}): string {
+  return [displayName, bio].filter(Boolean).join("\n");
+}

@@ -40,8 +40,8 @@ export class News {
 
   /** Of a post that was not public before or after, only its author hears. */
   async aboutPost(type: PostEvent, post: PostRow, isPublic: boolean): Promise<void> {
-    const { id, parentId, kind, authorId } = post;
-    const message = { type, id, parentId, kind, authorId };
+    const { id, parentId, kind, authorId, code } = post;
+    const message = { type, id, parentId, kind, authorId, code };
     if (!isPublic) return this.tell([authorId], message);
     const opening = parentId
       ? await this.trx.selectFrom("posts").select("authorId").where("id", "=", parentId).execute()

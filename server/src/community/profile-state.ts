@@ -1,3 +1,4 @@
+import { profileTextOf } from "@kotsubu/core/community/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Db } from "../db/database";
 import type { Work } from "./news";
@@ -7,13 +8,13 @@ import { changeStanding, readStanding } from "./standing";
 
 /** Locks a member against other reports and rulings, and gives their name and bio as one text. */
 export async function lockProfileText(trx: Db, userId: string): Promise<string> {
-  const { displayName, bio } = await trx
+  const profile = await trx
     .selectFrom("users")
     .select(["displayName", "bio"])
     .where("id", "=", userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new Refusal("not_found"));
-  return bio ? `${displayName}\n${bio}` : displayName;
+  return profileTextOf(profile);
 }
 
 export async function setProfileHidden(work: Work, userId: string, profileHidden: boolean): Promise<void> {

@@ -1,24 +1,16 @@
-import { foldForSearch } from "@kotsubu/core/market/search";
+import { foldedWordsOf, searchWordsOf } from "@kotsubu/core/community/search";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Context } from "../context";
-
-/** What `search_keys` can look up: two characters together, or one kanji. */
-const INDEXED = /\S\S|[\u3400-\u{10ffff}]/u;
-
-/** Folding leaves only letters and digits, so a word holds nothing that `like` would read as a pattern. */
-function wordsOf(text: string): string[] {
-  return text.split(/\s+/).map(foldForSearch).filter(Boolean);
-}
 
 /** A post is also found by the code and name of its tag. */
 export function searchTextOf({ market }: Context, body: string, code: string | null): string {
   const tag = code === null ? undefined : market.instruments.get(code);
-  return wordsOf(tag ? `${body} ${tag.code} ${tag.name} ${tag.nameEn ?? ""}` : body).join(" ");
+  return foldedWordsOf(tag ? `${body} ${tag.code} ${tag.name} ${tag.nameEn ?? ""}` : body).join(" ");
 }
 
 export function searchValues(typed: string): [string, string[]] {
-  const words = wordsOf(typed);
-  if (!words.some((word) => INDEXED.test(word))) throw new Refusal("search_too_short");
+  const words = searchWordsOf(typed);
+  if (!words) throw new Refusal("search_too_short");
   return [words.join(" "), words.map((word) => `%${word}%`)];
 }
 

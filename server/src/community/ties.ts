@@ -2,7 +2,7 @@ import { MAX_FOLLOWING } from "@kotsubu/core/community/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { changeCommunity } from "./news";
+import { changeCommunity, type News } from "./news";
 import { notify } from "./notices";
 import { canSee } from "./profiles";
 import { admitWriter } from "./standing";
@@ -45,10 +45,12 @@ async function checkRoomToFollow(trx: Db, { userId, otherId }: Tie): Promise<voi
   if (count >= MAX_FOLLOWING) throw new Refusal("following_full");
 }
 
-/** Whom a change shows to. Nobody learns that they were muted. */
-function affectedBy({ userId, kind, otherId }: Tie): [told: string, about: string][] {
-  const own: [string, string] = [userId, otherId];
-  return kind === "mute" ? [own] : [own, [otherId, userId]];
+/** Nobody learns that they were muted. */
+function announce(news: News, { userId, kind, otherId }: Tie, made: boolean): void {
+  const type = kind === "block" && made ? "member.removed" : "member.changed";
+  news.tell([userId], { type, userId: otherId });
+  if (kind === "block") news.tell([otherId], { type, userId });
+  if (kind === "follow") news.tell([otherId], { type: "followers.changed", userId: otherId });
 }
 
 /** Doing it twice counts once. Anyone can be blocked, even by one whom they have blocked. */
@@ -73,15 +75,12 @@ export async function makeTie(context: Context, tie: Tie): Promise<void> {
       .onConflict((conflict) => conflict.doNothing())
       .returning("position")
       .executeTakeFirst();
-    if (!added) return;
-    const type = kind === "block" ? "member.removed" : "member.changed";
-    for (const [told, about] of affectedBy(tie)) news.tell([told], { type, userId: about });
+    if (added) announce(news, tie, true);
   });
 }
 
 export function endTie(context: Context, tie: Tie): Promise<void> {
   return changeCommunity(context, async ({ trx, news }) => {
-    if (!(await deleteTie(trx, tie))) return;
-    for (const [told, about] of affectedBy(tie)) news.tell([told], { type: "member.changed", userId: about });
+    if (await deleteTie(trx, tie)) announce(news, tie, false);
   });
 }

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/lib/components/Screen";
-import { useCommonStrings } from "@/lib/i18n/strings";
-
-export default function CommunityTab(): ReactNode {
-  return <Screen tab title={useCommonStrings()("tab.community")} />;
-}
+export { CommunityScreen as default } from "@/lib/community/feed/CommunityScreen";

@@ -1,0 +1,1 @@
+export { PostSearchScreen as default } from "@/lib/community/feed/PostSearchScreen";
