@@ -17,5 +17,6 @@ export const COMMUNITY_REFUSALS = {
   report_too_long: [422, "A report can hold up to 500 characters"],
   profile_unsafe: [422, "A name or bio cannot hold contact details, invitations or promises of profit"],
   suspended: [403, "Your community access is suspended; your investing is not affected"],
+  unknown_member: [404, "No member has this login ID or ID"],
   edited_since_review: [409, "The author has edited this since; please read it again"],
 } as const;

@@ -1,6 +1,7 @@
 import type { InstrumentDetail } from "@kotsubu/core/api/market";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { InstrumentPosts } from "@/lib/community/feed/InstrumentPosts";
 import { Text } from "@/lib/components/Text";
 import { FundPlans } from "@/lib/plans/FundPlans";
 import { space } from "@/lib/theme";
@@ -19,6 +20,7 @@ export function InstrumentFacts({ detail }: { detail: InstrumentDetail }): React
       {fund && <FundPlans code={code} />}
       {fund && <FundGuide detail={detail} fund={fund} />}
       {detail.class === "jp_stock" && <ShareFacts detail={detail} />}
+      <InstrumentPosts code={code} />
       <Text variant="caption" tone="quiet" style={styles.risk}>
         {t("riskLine")}
       </Text>

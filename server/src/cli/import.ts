@@ -5,11 +5,10 @@ import {
   putInstrument,
   type ImportReport,
 } from "@kotsubu/core/api/market-operator";
-import type { ErrorBody } from "@kotsubu/core/refusal";
 import { Command, Option } from "commander";
 import { readPriceFile } from "../market/files/price-file";
-import { readSettings } from "../settings";
 import { readInputFile } from "./input-file";
+import { operatorOf } from "./operator";
 
 interface Options {
   code?: string;
@@ -19,41 +18,6 @@ interface Options {
   priceLag?: number;
   server?: string;
   json?: boolean;
-}
-
-const PATIENCE_MS = 120_000;
-
-/** Gives a function that calls an operator route of a running server. */
-function operatorOf(
-  server?: string,
-): (method: string, path: string, body: Buffer | object) => Promise<Partial<ImportReport>> {
-  const { HOST, PORT, OPERATOR_TOKEN, TLS_CERT_FILE } = readSettings(process.env);
-  if (!OPERATOR_TOKEN) throw new Error("Set OPERATOR_TOKEN to the token that the server was started with");
-  const address =
-    server?.replace(/\/+$/, "") ??
-    `${TLS_CERT_FILE ? "https" : "http"}://${HOST.includes(":") ? `[${HOST}]` : HOST}:${PORT}`;
-  return async (method, path, body) => {
-    const isFile = Buffer.isBuffer(body);
-    const response = await fetch(address + path, {
-      method,
-      headers: {
-        authorization: `Bearer ${OPERATOR_TOKEN}`,
-        "content-type": isFile ? "text/csv" : "application/json",
-      },
-      body: isFile ? body : JSON.stringify(body),
-      redirect: "error",
-      signal: AbortSignal.timeout(PATIENCE_MS),
-    }).catch(() => {
-      throw new Error(`No server answered at ${address}. Start it, or give its address with --server.`);
-    });
-    const reply = await response.json().catch(() => ({ error: `${address} is not a Kotsubu server` }));
-    const { error, code } = reply as Partial<ErrorBody>;
-    if (code === "signed_out" || code === "not_found")
-      throw new Error("The server was not started with this OPERATOR_TOKEN");
-    if (code === "unknown_instrument") throw new Error(`${error}. Give --name to add it.`);
-    if (error) throw new Error(error);
-    return reply as Partial<ImportReport>;
-  };
 }
 
 function summaryOf({
@@ -75,14 +39,19 @@ async function sendFile(
   { code, listings, name, priceLag, ...options }: Options,
 ): Promise<Partial<ImportReport>> {
   const bytes = await readInputFile(file);
-  if (listings) return operatorOf(options.server)(importListings.method, importListings.path, bytes);
+  if (listings)
+    return operatorOf<Partial<ImportReport>>(options.server)(
+      importListings.method,
+      importListings.path,
+      bytes,
+    );
   if (!CodeSchema.safeParse(code).success) {
     throw new Error(
       "Give --code, in letters and digits, for a NAV or price file, or --listings for the exchange's list",
     );
   }
   if (name === undefined && priceLag !== undefined) throw new Error("--price-lag needs --name");
-  const send = operatorOf(options.server);
+  const send = operatorOf<Partial<ImportReport>>(options.server);
   if (name !== undefined) {
     // A bad file must not leave a new instrument behind.
     readPriceFile(bytes, options.class);

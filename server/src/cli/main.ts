@@ -7,6 +7,7 @@ const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   import: () => import("./import"),
   whatif: () => import("./whatif"),
   serve: () => import("./serve"),
+  moderator: () => import("./moderator"),
   verify: () => import("./verify"),
   backup: () => import("./backup"),
   restore: () => import("./restore"),

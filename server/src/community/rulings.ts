@@ -95,7 +95,7 @@ export function grantRole(
       .where("id", "=", isUuid(member) ? member : byLoginId)
       .where("deletedAt", "is", null)
       .returning(["id as userId", "displayName"])
-      .executeTakeFirstOrThrow(() => new Refusal("not_found"));
+      .executeTakeFirstOrThrow(() => new Refusal("unknown_member"));
     const { userId } = changed;
     const action = role === "moderator" ? "grant_role" : "revoke_role";
     await record(work, { action, moderatorId: null, targetId: userId, memberId: userId });

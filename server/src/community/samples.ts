@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import type { Subject } from "@kotsubu/core/api/community";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kotsubu/core/calendar/day";
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from "@kotsubu/core/calendar/day";
+import { NIL, v5 } from "uuid";
 import { createMember } from "../auth/members";
 import type { Context } from "../context";
 import { setBestAnswer, setLiked } from "./reactions";
@@ -24,13 +24,27 @@ interface SampleCast {
   shareCode: string;
 }
 
-/** Fills the demo's community through the ordinary rules, with one held and one reported post to moderate. */
+async function findOrCreate(
+  { db }: Context,
+  person: (typeof SAMPLE_PEOPLE)[SamplePerson],
+  now: Instant,
+): Promise<Author> {
+  const profile = { ...person, sample: true };
+  const found = await db
+    .selectFrom("users")
+    .select("id")
+    .where((row) => row.and(profile))
+    .executeTakeFirst();
+  const { id } = found ?? (await createMember(db, { ...profile, createdAt: now - 90 * DAY_MS }));
+  return { id, accountId: null };
+}
+
+/** Fills the demo through the ordinary rules, with a held and a reported post to moderate. It can be run again. */
 export async function addSampleConversations(context: Context, cast: SampleCast): Promise<void> {
   const now = context.clock.now();
   const people = { saver: cast.saver as Author } as Record<SamplePerson | "saver", Author>;
-  for (const [key, person] of Object.entries(SAMPLE_PEOPLE)) {
-    const { id } = await createMember(context.db, { ...person, sample: true, createdAt: now - 90 * DAY_MS });
-    people[key as SamplePerson] = { id, accountId: null };
+  for (const key of Object.keys(SAMPLE_PEOPLE) as SamplePerson[]) {
+    people[key] = await findOrCreate(context, SAMPLE_PEOPLE[key], now);
   }
   const subjects: Record<NonNullable<SampleConversation["about"]>, Subject> = {
     fund: { code: cast.fundCode },
@@ -42,10 +56,15 @@ export async function addSampleConversations(context: Context, cast: SampleCast)
 
   for (const { by, hoursAgo, kind, body, about, ...responses } of SAMPLE_CONVERSATIONS) {
     const at = now - hoursAgo * HOUR_MS;
-    const opening = { requestId: randomUUID(), kind, body, ...(about && subjects[about]) };
+    const opening = { requestId: v5(body, NIL), kind, body, ...(about && subjects[about]) };
     const id = await writePost(context, people[by], opening, at);
     for (const [index, reply] of (responses.replies ?? []).entries()) {
-      const writing = { requestId: randomUUID(), kind: "reply", body: reply.body, parentId: id } as const;
+      const writing = {
+        requestId: v5(reply.body, NIL),
+        kind: "reply",
+        body: reply.body,
+        parentId: id,
+      } as const;
       const replyId = await writePost(context, people[reply.by], writing, at + (index + 1) * REPLY_GAP_MS);
       if (reply.best) await setBestAnswer(context, people[by].id, id, replyId);
     }

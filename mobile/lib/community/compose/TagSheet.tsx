@@ -6,7 +6,7 @@ import { Loaded } from "@/lib/components/Loaded";
 import { SearchField } from "@/lib/components/SearchField";
 import { Sheet, type SheetProps } from "@/lib/components/Sheet";
 import { Text } from "@/lib/components/Text";
-import { searchTermOf } from "@/lib/discover/searchTerm";
+import { searchTermOf } from "@/lib/discover/choices";
 import { InstrumentRow } from "@/lib/instrument/InstrumentRow";
 import { useComposeStrings } from "./strings";
 

@@ -19,5 +19,6 @@ export const COMMUNITY_JA: Record<keyof typeof COMMUNITY_REFUSALS, string> = {
   report_too_long: "報告の内容は500文字までです",
   profile_unsafe: "名前や自己紹介に、連絡先・勧誘・利益の約束は書けません",
   suspended: "コミュニティの利用が停止されています。お取引には影響しません",
+  unknown_member: "このIDのメンバーはいません",
   edited_since_review: "投稿者が編集しました。もう一度内容をご確認ください",
 };
