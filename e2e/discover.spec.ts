@@ -137,7 +137,8 @@ for (const language of ["en", "ja"] as const) {
     for (const path of ["/discover?tab=shares", "/instrument/2519", "/instrument/WORLD", "/favourites", "/alerts", "/compare?codes=WORLD,US"]) {
       await app.open(path, { as: me, language, textScale: 2 });
       await expect(app.text(path.includes("WORLD") ? "World" : /モルガン/).first()).toBeAttached();
-      await page.waitForLoadState("networkidle");
+      if (path === "/instrument/WORLD") await expect(page.getByTestId("what-if-moment")).toHaveCount(2);
+      await app.settle();
       await expectNothingCutOff(page);
     }
   });

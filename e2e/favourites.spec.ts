@@ -44,8 +44,10 @@ test("the last tap on the star wins, however slowly the first is answered", asyn
   });
 
   const star = page.getByRole("checkbox", { name: "Favourite" });
-  await star.check();
-  await star.uncheck();
+  await star.click();
+  await expect(star).toBeChecked();
+  await star.click();
+  await expect(star).not.toBeChecked();
   release();
   await expect.poll(() => answered).toEqual(["PUT", "DELETE"]);
   await expect(star).not.toBeChecked();

@@ -5,8 +5,9 @@ import { signedPercentText } from "@/lib/i18n/numbers";
 import { openInstrument } from "@/lib/instrument/openInstrument";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { useLiveEvent } from "@/lib/live/hooks";
-import { useSession } from "@/lib/session/useSession";
+import { sessionToken } from "@/lib/session/token";
 import { deviceDisk } from "@/lib/storage/disk";
+import { useStore } from "@/lib/storage/store";
 import { pushGateway } from "./gateway";
 import { useAlertStrings } from "./strings";
 import { usePushPermission } from "./usePushPermission";
@@ -24,17 +25,17 @@ function deviceToken(): string {
 export function DeliverAlerts(): null {
   const t = useAlertStrings();
   const nameOf = useInstrumentName();
-  const userId = useSession().user?.id;
+  const session = useStore(sessionToken);
   const { data: permission } = usePushPermission();
 
-  // As a query, it runs for each member and permission, and again after a failure once the server is back.
+  // As a query, it runs for each session and permission, and again after a failure once the server is back.
   useQuery({
-    queryKey: ["push registration", userId, permission],
+    queryKey: ["push registration", session, permission],
     queryFn: async () => {
       await pushGateway.register(deviceToken());
       return true;
     },
-    enabled: userId !== undefined && permission !== undefined,
+    enabled: session !== null && permission !== undefined,
     staleTime: "static",
     gcTime: 0,
     meta: { saved: false },

@@ -27,6 +27,7 @@ interface ChartProps {
 }
 
 const NOTE_ROOM = 32;
+const MAX_SHARE_OF_HEIGHT = 0.3;
 
 /**
  * The one chart. It runs from edge to edge and brings its own gutters. The scrubbed point is its own
@@ -38,12 +39,15 @@ export function Chart({
   describe,
   fallback,
   controls,
-  height = 240,
+  height: fullHeight = 240,
   testID,
 }: ChartProps): ReactNode {
   const t = useChartStrings();
+  const window = useWindowDimensions();
+  // On a short phone the range pills stay near the fold.
+  const height = Math.min(fullHeight, Math.round(window.height * MAX_SHARE_OF_HEIGHT));
   // Starting from the window's width saves waiting for a layout pass.
-  const pageWidth = Math.min(useWindowDimensions().width, size.page);
+  const pageWidth = Math.min(window.width, size.page);
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? pageWidth;
   const [scrubbed, setScrubbed] = useState<number | null>(null);

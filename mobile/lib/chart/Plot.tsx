@@ -124,5 +124,5 @@ function Note({ note, share, place }: { note: ChartNote; share: number; place: o
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, pointerEvents: "none" },
-  note: { position: "absolute", left: space.sm, right: space.sm, flexDirection: "row" },
+  note: { position: "absolute", left: space.gutter, right: space.sm, flexDirection: "row" },
 });
