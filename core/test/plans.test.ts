@@ -4,7 +4,8 @@ import { depositCash } from "../src/book/cash";
 import { cancelPlan, editPlan, nextRunOf, pausePlan, resumePlan, skipNextRun } from "../src/book/plans";
 import { addDays, dayOf, weekdayOf } from "../src/calendar/day";
 import { outlookOf } from "../src/plans/outlook";
-import { previewOf, viewPlan } from "../src/plans/view";
+import { previewOf } from "../src/plans/preview";
+import { viewPlan } from "../src/plans/view";
 import { saver, SEEDED } from "./support/books";
 
 const rich = (now, terms = {}) => saver({ now, cashYen: 10_000_000, terms });
@@ -149,6 +150,17 @@ describe("changing a plan", () => {
     expect(runDays()).toEqual(preview.nextRuns.map(({ date }) => date));
     expect(viewPlan(book, market, made, "").goal.reachedOn).toBeNull();
     expect(noticeKinds()).toEqual(["order_executed", "goal_reached"]);
+  });
+});
+
+test("the preview warns of the run that would overfill the frame, counting the other plans", () => {
+  const { book, market, plan } = rich("2027-01-17 10:00");
+  plan({ amountYen: 300_000 });
+  const draft = { fundCode: "FUND", account: "nisa", amountYen: 200_000, frequency: "daily" };
+  expect(previewOf(book, market, draft).nisa).toEqual({
+    year: 2027,
+    remainingYen: 1_200_000,
+    fullOn: "2027-01-20",
   });
 });
 

@@ -73,6 +73,7 @@ export const PlanSchema = z.object({
   nextAmountYen: z.int().nullable(),
   warning: RunReasonSchema.nullable().describe("Why its last run failed"),
   totalInvestedYen: z.int(),
+  pendingYen: z.int().describe("Ordered and not yet priced"),
   runCount: z.int(),
   units: z.int().describe("All that the plan has bought, whatever was sold since"),
   heldUnits: z.int().describe("All that the account holds of this fund"),
@@ -115,7 +116,15 @@ export const previewPlan = endpoint({
     monthlyYen: z.int().describe("A twelfth of the year's"),
     yearlyYen: z.int().describe("Over the twelve months from the first run"),
     goalReachedOn: DaySchema.nullable(),
-    nisa: z.object({ year: z.int(), remainingYen: z.int() }).nullable(),
+    nisa: z
+      .object({
+        year: z.int(),
+        remainingYen: z.int(),
+        fullOn: DaySchema.nullable().describe(
+          "The first run of that year, of any plan in the frame, that would not fit",
+        ),
+      })
+      .nullable(),
     buyingPowerYen: z.int(),
     prospectusAcknowledged: z.boolean(),
     refusal: ReasonSchema.nullable(),

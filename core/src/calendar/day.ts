@@ -9,8 +9,9 @@ export const DAY_MS = 24 * HOUR_MS;
 // Japan has no summer time, so a fixed offset is exact and needs no Intl.
 const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 
-// Formatting a Date is the slowest step of a plan run, and few distinct days are ever asked for.
+// Reading and writing dates is the slowest part of a plan's run, and few distinct days are ever asked for.
 const daysByNumber = new Map<number, Day>();
+const midnights = new Map<Day, Instant>();
 
 export function dayOf(instant: Instant): Day {
   const dayNumber = Math.floor((instant + JAPAN_OFFSET_MS) / DAY_MS);
@@ -36,7 +37,12 @@ export function dayOfMonthOf(day: Day): number {
 
 /** The instant at which Japan's clocks show this time on this day. */
 export function instantOf(day: Day, hour = 0, minute = 0): Instant {
-  return Date.UTC(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day), hour, minute) - JAPAN_OFFSET_MS;
+  let midnight = midnights.get(day);
+  if (midnight === undefined) {
+    midnight = Date.UTC(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day)) - JAPAN_OFFSET_MS;
+    midnights.set(day, midnight);
+  }
+  return midnight + hour * HOUR_MS + minute * MINUTE_MS;
 }
 
 /** `2025-01-06T09:00:00+09:00`, with milliseconds only when there are any. */

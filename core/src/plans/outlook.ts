@@ -12,8 +12,7 @@ import { NISA_FRAMES, type NisaFrame } from "../nisa/frames";
 import { orderDates } from "../orders/dates";
 import { warningDayFor } from "./cash-watch";
 import { ENDLESS_CASH_YEN, firstCashShortfall, project } from "./projection";
-import { comingRuns, yearlyCostYen } from "./schedule";
-import { monthlyShareOf } from "./view";
+import { comingRuns, monthlyShareOf, yearlyCostYen } from "./schedule";
 
 type Outlook = Reply<typeof getOutlook>;
 
@@ -97,6 +96,10 @@ function nisaOutlook(book: Book, market: Market, allRuns: Run[]): Outlook["nisa"
       fill: fillFor(thisYear, remainingYen),
     };
   });
+}
+
+export function nisaOutlookOf(book: Book, market: Market, until: Day): Outlook["nisa"] {
+  return nisaOutlook(book, market, runsUntil(book, market, until));
 }
 
 /** The book must be whole, with its cancelled plans too. */

@@ -12,6 +12,7 @@ import {
   type Day,
 } from "../calendar/day";
 import type { Terms } from "../market/listing";
+import { multiplyDivide } from "../money/exact";
 import { dealingCalendar } from "../orders/dates";
 
 export type Schedule = Pick<PlanRecord, "frequency" | "dayOfMonth" | "dayOfWeek" | "startDate">;
@@ -133,3 +134,5 @@ export function yearlyCostYen(plan: PlanRecord, calendar: Calendar, terms: Terms
   }
   return totalYen;
 }
+
+export const monthlyShareOf = (yearlyYen: number): number => multiplyDivide(yearlyYen, 1, 12, "nearest");

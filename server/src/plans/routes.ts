@@ -11,7 +11,8 @@ import {
 } from "@kotsubu/core/book/plans";
 import type { PlanRecord } from "@kotsubu/core/book/records";
 import { outlookOf } from "@kotsubu/core/plans/outlook";
-import { previewOf, viewPlan } from "@kotsubu/core/plans/view";
+import { previewOf } from "@kotsubu/core/plans/preview";
+import { viewPlan } from "@kotsubu/core/plans/view";
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
 import { pageFrom, readCursor } from "../http/paging";
