@@ -140,6 +140,7 @@ test("bad amounts say why, make no plan, and are not lost without a question", a
 
   async function keyIn(digits: string) {
     await app.button("Other").click();
+    await app.button(/^Delete/).click({ delay: 700 });
     for (const digit of digits) await app.button(digit).click();
     await page.keyboard.press("Escape");
     await expect(page.getByRole("dialog")).toHaveCount(0);

@@ -14,7 +14,7 @@ export function Figures({ figures, large }: { figures: Figure[]; large?: boolean
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, testID }) => (
-        <View key={label} style={styles.figure}>
+        <View key={label} style={[styles.figure, large && styles.half]}>
           <Text variant="caption" tone="quiet">
             {label}
           </Text>
@@ -28,6 +28,7 @@ export function Figures({ figures, large }: { figures: Figure[]; large?: boolean
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: space.sm },
-  figure: { flexGrow: 1, minWidth: "22%", maxWidth: "100%", gap: 2 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, rowGap: space.sm },
+  figure: { flexGrow: 1, maxWidth: "100%", gap: 2 },
+  half: { minWidth: "45%" },
 });

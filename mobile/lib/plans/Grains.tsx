@@ -24,7 +24,7 @@ export function Grains(): ReactNode {
             cx={(column + 0.5) * PITCH}
             cy={(ROWS - level - 0.5) * PITCH}
             r={level > height ? 1.5 : 8}
-            fill={level === height ? palette.action : level < height ? palette.searchFill : palette.hairline}
+            fill={level === height ? palette.action : palette.hairline}
           />
         ))}
       </Svg>

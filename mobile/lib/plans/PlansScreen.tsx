@@ -112,7 +112,9 @@ function Totals({ outlook }: { outlook: Outlook }): ReactNode {
       <View>
         <Text tone="quiet">{t("totalValue")}</Text>
         <Yen value={outlook.valueYen} variant="display" testID="plans-value" />
-        <Change yen={outlook.gainYen} percent={outlook.gainPct} />
+        {outlook.totalInvestedYen > 0 && (
+          <Change yen={outlook.gainYen} percent={outlook.gainPct} period={t("sinceStart")} />
+        )}
       </View>
       <Figures
         large

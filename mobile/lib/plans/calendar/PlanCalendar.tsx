@@ -35,12 +35,8 @@ export function PlanCalendar({ plan }: { plan: Plan }): ReactNode {
   const earliest = monthStart(plan.startDate);
   const latest = plan.status === "cancelled" ? current : addMonths(current, MONTHS_AHEAD);
   const firstDay = turnedTo ?? current;
-  const calendar = useApi(
-    getPlanCalendar,
-    { params: { id: plan.id }, query: { day: firstDay } },
-    { select: entriesOf },
-  );
-  const entries = calendar.data ?? [];
+  const calendar = useApi(getPlanCalendar, { params: { id: plan.id }, query: { day: firstDay } });
+  const entries = calendar.data ? entriesOf(calendar.data, plan.startDate) : [];
   const opened = entries.find(({ date }) => date === tapped) ?? entryToOpen(entries);
 
   function turner(months: number, icon: IconName, label: string): ReactNode {

@@ -15,9 +15,12 @@ export interface DayEntry {
 }
 
 /** One entry to a day, oldest first. A run's own record outranks the schedule, and both outrank a closure. */
-export function entriesOf({ runs, coming, holidays }: Reply<typeof getPlanCalendar>): DayEntry[] {
+export function entriesOf(
+  { runs, coming, holidays }: Reply<typeof getPlanCalendar>,
+  startDate: Day,
+): DayEntry[] {
   const byDay = new Map<Day, DayEntry>();
-  for (const date of holidays)
+  for (const date of holidays.filter((day) => day >= startDate))
     byDay.set(date, { date, mark: "holiday", reason: "market_closed", amountYen: 0 });
   for (const { date, amountYen, skipReason } of coming)
     byDay.set(date, { date, mark: skipReason ? "skipped" : "coming", reason: skipReason, amountYen });

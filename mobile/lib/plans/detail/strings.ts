@@ -7,7 +7,7 @@ export const usePlanDetailStrings = defineStrings({
     paidInCaption_one: "{{amount}} paid in over {{runs}} run",
     paidInCaption_other: "{{amount}} paid in over {{runs}} runs",
     readyTitle: "Your plan is set",
-    readyText: "Nothing more to do. The chart begins once the first order has its price.",
+    readyText: "It buys by itself from here. The chart begins once the first order has its price.",
     nextRun: "Next run on {{day}}",
     nextRunText: "{{amount}}, ordered at 8:00",
     skipped: "The run on {{day}} is skipped",

@@ -26,7 +26,7 @@ export function ChoiceRows({
   return (
     <>
       <ValueRow label={frameWords("account")} value={frameWords(frame)} />
-      {goal && <ValueRow label={t("goal")} value={`${goal.name} · ${yen(goal.targetYen)}`} />}
+      {goal && <ValueRow label={t("goal")} value={yen(goal.targetYen)} note={goal.name} />}
       {bonus && (
         <ValueRow label={t("bonus")} value={t("bonusValue", { amount: yen(bonus.amountYen), months })} />
       )}

@@ -55,7 +55,9 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
         title={t("editTitle")}
         fund={<FundLine code={plan.fundCode} />}
         review={{ label: t("reviewChanges"), disabled: !hasChanged, onValid: () => setReviewing(true) }}
-      >{pauseNote}</FormPage>
+      >
+        {pauseNote}
+      </FormPage>
       <ConfirmDialog
         open={reviewing && !edit.isSuccess}
         onClose={() => setReviewing(false)}
@@ -68,7 +70,8 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
         onConfirm={() => edit.mutate({ params: { id: plan.id }, body: changes })}
       >
         {preview.data && <Review fundName={fundName(plan)} choices={choices} preview={preview.data} />}
-{pauseNote}      </ConfirmDialog>
+        {pauseNote}{" "}
+      </ConfirmDialog>
       <LeaveGuard active={isTouched && !edit.isSuccess} />
     </>
   );

@@ -27,6 +27,9 @@ export function Review({ fundName, choices, preview, isNew }: ReviewProps): Reac
   return (
     <>
       <View>
+        <Text variant="label" align="center">
+          {fundName}
+        </Text>
         <Yen public value={choices.amountYen} variant="display" align="center" />
         <Text tone="second" align="center">
           {rhythm(choices)}

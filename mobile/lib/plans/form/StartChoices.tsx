@@ -1,11 +1,12 @@
 import { addDays } from "@kotsubu/core/calendar/day";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useService } from "@/lib/api/useService";
 import { Button } from "@/lib/components/Button";
 import { DayField } from "@/lib/components/DayField";
 import { Text } from "@/lib/components/Text";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
+import { space } from "@/lib/theme";
 import { AccountChoice } from "@/lib/trade/AccountChoice";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { usePlanFormStrings } from "./strings";
@@ -30,7 +31,7 @@ export function StartChoices({ fields, set, preview: { data } }: PlanForm): Reac
           })}
         </Text>
       )}
-      <View>
+      <View style={styles.start}>
         <DayField
           label={t("startDate")}
           placeholder={t("startSoon")}
@@ -45,3 +46,8 @@ export function StartChoices({ fields, set, preview: { data } }: PlanForm): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A row brings its own space, so the page's gap would double it.
+  start: { marginVertical: -space.md },
+});

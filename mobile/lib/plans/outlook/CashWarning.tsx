@@ -42,13 +42,13 @@ export function CashWarning(): ReactNode {
   }
   if (!outlook.cash?.isSoon) return null;
 
-  const amountYen = outlook.cash.suggestedDepositYen;
+  const { runsOutOn, suggestedDepositYen: amountYen } = outlook.cash;
   return (
     <Card testID="cash-warning">
       <View style={styles.head}>
         <Icon name="alert-circle" size={18} tone="danger" />
         <Text variant="label" style={styles.title}>
-          {t("cashOut", { day: runDay(outlook.cash.runsOutOn) })}
+          {runsOutOn === outlook.nextRun.date ? t("cashShort") : t("cashOut", { day: runDay(runsOutOn) })}
         </Text>
       </View>
       <Text tone="second">

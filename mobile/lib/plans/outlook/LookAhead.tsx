@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { Section } from "@/lib/components/Section";
 import { Text } from "@/lib/components/Text";
 import { Explain } from "@/lib/explain/Explain";
-import { numberText } from "@/lib/i18n/numbers";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
 import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { usePlanWording } from "../wording";
@@ -52,14 +51,14 @@ export function LookAhead({ outlook, plans }: { outlook: Outlook; plans: Plan[] 
         t("frameText", { year, remaining: yen(allowance.remainingYen), planned: yen(allowance.plannedYen) }),
       ],
     };
-    if (fullOn) stop.lines.push(t("frameFullText"));
+    const waits = plans.some((plan) => plan.frame === frame && plan.overflow === "none");
+    if (fullOn) stop.lines.push(t(waits ? "frameFullText" : "frameOverflowText"));
     const plan = plans.find(({ id }) => id === fill?.planId);
     if (!fill || !plan || fill.amountYen === plan.amountYen) return stop;
     stop.lines.push(
       t("fill", {
         terms: terms(plan, yen(fill.amountYen)),
         fund: fundName(plan),
-        runs: numberText(fill.runCount),
         leftover: yen(fill.leftoverYen),
       }),
     );
