@@ -65,7 +65,7 @@ test("Assets shows six classes, holds, proceeds on their way and NISA", async ({
     await expect(inFront(page, `class-${assetClass}`)).toBeVisible();
   }
   await expectText(page, "class-jp_stock", "2 shares · NISA growth", "¥5,200", "+¥200");
-  await expectText(page, "cash", "¥22,200", "Set aside for orders¥300", "Sale proceeds on their way¥2,548");
+  await expectText(page, "cash", "¥22,200", "Set aside for orders¥300", "Proceeds on their way¥2,548");
   await expectText(page, "order-row", "All-World Index", "Pending");
   await expect(app.text("¥27,500 used of ¥2,400,000")).toBeVisible();
   await expect(app.text("¥2,372,500 left")).toBeVisible();

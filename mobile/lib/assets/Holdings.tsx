@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Change } from "@/lib/components/Change";
 import { ListRow } from "@/lib/components/ListRow";
 import { Section } from "@/lib/components/Section";
+import { Text } from "@/lib/components/Text";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { numberText } from "@/lib/i18n/numbers";
@@ -20,7 +21,11 @@ export function Holdings({ holdings }: { holdings: Holding[] }): ReactNode {
     <View key={group.class} testID={`class-${group.class}`}>
       <Section
         title={t(group.class)}
-        beside={<Yen value={group.valueYen} tone="quiet" style={styles.total} />}
+        beside={
+          group.holdings.length > 1 && (
+            <Yen value={group.valueYen} tone="quiet" maxScale={1} style={styles.total} />
+          )
+        }
       >
         {group.holdings.map((holding, index) => (
           <HoldingRow
@@ -29,9 +34,25 @@ export function Holdings({ holdings }: { holdings: Holding[] }): ReactNode {
             last={index === group.holdings.length - 1}
           />
         ))}
+        <ValuationTime holdings={group.holdings} />
       </Section>
     </View>
   ));
+}
+
+/** The firm values what cannot be traded here. The oldest time speaks for the class. */
+function ValuationTime({ holdings }: { holdings: Holding[] }): ReactNode {
+  const t = useAssetStrings();
+  const dates = useDates();
+  const [oldest] = holdings
+    .flatMap(({ viewOnly, valuedAt }) => (viewOnly && valuedAt ? [valuedAt] : []))
+    .sort();
+  if (!oldest) return null;
+  return (
+    <Text variant="caption" tone="quiet">
+      {t("valuedAt", { time: dates.dayAndTime(oldest) })}
+    </Text>
+  );
 }
 
 function useQuantityText({ class: assetClass, quantity }: Holding): string {
@@ -43,18 +64,14 @@ function useQuantityText({ class: assetClass, quantity }: Holding): string {
 }
 
 function HoldingRow({ holding, last }: { holding: Holding; last: boolean }): ReactNode {
-  const t = useAssetStrings();
   const frames = useFrameStrings();
   const nameOf = useInstrumentName();
-  const dates = useDates();
-  const { viewOnly, valuedAt } = holding;
-  const facts = `${useQuantityText(holding)} · ${frames(holding.frame)}`;
+  const quantity = useQuantityText(holding);
+  const { viewOnly } = holding;
   return (
     <ListRow
       title={nameOf(holding)}
-      subtitle={
-        viewOnly && valuedAt ? `${facts}\n${t("valuedAt", { time: dates.dayAndTime(valuedAt) })}` : facts
-      }
+      subtitle={viewOnly ? quantity : `${quantity} · ${frames(holding.frame)}`}
       right={
         <>
           <Yen value={holding.marketValueYen} />

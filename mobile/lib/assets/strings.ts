@@ -24,7 +24,7 @@ export const useAssetStrings = defineStrings({
     openOrders: "Orders in progress",
     buyingPower: "Buying power",
     held: "Set aside for orders",
-    incoming: "Sale proceeds on their way",
+    incoming: "Proceeds on their way",
     nisa: "NISA allowance",
     nisaClosed: "You have no NISA account, so purchases use the taxable one.",
     nisaStarts: "Your NISA starts in January {{year}}. Until then, purchases use the taxable account.",

@@ -8,7 +8,7 @@ export const useHistoryStrings = defineStrings({
     dividends: "Dividends",
     cash: "Cash",
     period: "Period",
-    all: "All time",
+    all: "All",
     thisMonth: "This month",
     thisYear: "This year",
     lastYear: "Last year",

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useOnline } from "@/lib/api/online";
+import { Banner } from "@/lib/components/Banner";
 import { Button } from "@/lib/components/Button";
 import { Screen } from "@/lib/components/Screen";
 import { Text } from "@/lib/components/Text";
 import { useErrorText } from "@/lib/i18n/useErrorText";
+import { space } from "@/lib/theme";
+import { useKeypadStrings } from "./strings";
 
 interface EntryScreenProps {
   title: string;
@@ -26,18 +29,14 @@ export function EntryScreen({
   whatNext,
   children,
 }: EntryScreenProps): ReactNode {
+  const t = useKeypadStrings();
   const errorText = useErrorText();
   const ready = useOnline() && !obstacle;
   const footer = (
     <>
       {ready && (
-        <Text
-          role={failure ? "alert" : undefined}
-          variant="caption"
-          tone={failure ? "danger" : "quiet"}
-          align="center"
-        >
-          {failure ? errorText(failure) : whatNext}
+        <Text variant="caption" tone="quiet" align="center" maxScale={1.4}>
+          {whatNext}
         </Text>
       )}
       <Button {...action} needsServer disabledReason={obstacle ? errorText(obstacle) : undefined} />
@@ -45,11 +44,15 @@ export function EntryScreen({
   );
   return (
     <Screen title={title} back="close" footer={footer} contentStyle={styles.content}>
+      {failure ? (
+        <Banner kind="warning" title={t("turnedDown")} text={errorText(failure)} style={styles.failure} />
+      ) : null}
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  failure: { marginBottom: space.md },
   content: { paddingBottom: 0 },
 });

@@ -1,6 +1,6 @@
 import type { Endpoint, Reply, Sent } from "@kotsubu/core/api/endpoint";
 import { onlineManager } from "@tanstack/react-query";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useMMKVString } from "react-native-mmkv";
 import { ApiError } from "@/lib/api/ApiError";
 import { refresh } from "@/lib/api/cache";
@@ -8,6 +8,7 @@ import type { Parts } from "@/lib/api/call";
 import { useApiMutation } from "@/lib/api/hooks";
 import { newRequestId } from "@/lib/api/requestId";
 import { memberDisk } from "@/lib/storage/disk";
+import { createStore, useStore } from "@/lib/storage/store";
 import { haptics } from "@/lib/theme/haptics";
 
 export type BodyOf<E extends Endpoint> =
@@ -40,6 +41,9 @@ interface SendOptions<E extends Endpoint> {
   onSent: (reply: Reply<E>) => void;
 }
 
+// Kept outside the screen, which can be closed and opened again while its request is on its way.
+const flights = createStore<Record<string, "first" | "retry" | undefined>>({});
+
 const keyOf = (slot: string): string => `unconfirmed.${slot}`;
 
 function savedIn<Body>(stored: string | undefined): Saved<Body> | null {
@@ -48,7 +52,8 @@ function savedIn<Body>(stored: string | undefined): Saved<Body> | null {
 
 /** The body that waits in a slot, for pointing the member back to it from another screen. */
 export function useUnconfirmed<Body>(slot: string): Body | null {
-  return savedIn<Body>(useMMKVString(keyOf(slot), memberDisk)[0])?.body ?? null;
+  const [stored] = useMMKVString(keyOf(slot), memberDisk);
+  return useStore(flights)[slot] === "first" ? null : (savedIn<Body>(stored)?.body ?? null);
 }
 
 /** Only a broken rule proves that an earlier try did nothing: other refusals come before the ID is looked up. */
@@ -64,30 +69,33 @@ export function useSendOnce<E extends Endpoint>(
   const key = keyOf(slot);
   const waiting = useUnconfirmed<BodyOf<E>>(slot);
   const { mutateAsync } = useApiMutation(declared, { refreshes });
-  const [flight, setFlight] = useState<"first" | "retry" | null>(null);
+  const isSending = useStore(flights)[slot] !== undefined;
   const [error, setError] = useState<ApiError | null>(null);
-  // State is a render late for a double tap.
-  const busy = useRef(false);
+  // `onSent` usually navigates, which would be wrong once the member has moved on.
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   const clearError = useCallback(() => setError(null), []);
 
   async function send(body: BodyOf<E>): Promise<void> {
-    if (busy.current) return;
+    if (flights.get()[slot]) return;
     if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
     const kept = { ...(body as object), password: undefined };
     const earlier = savedIn(memberDisk.getString(key));
     const isRetry = earlier !== null && JSON.stringify(earlier.body) === JSON.stringify(kept);
     const requestId = isRetry ? earlier.requestId : newRequestId();
-    busy.current = true;
     setError(null);
-    setFlight(isRetry ? "retry" : "first");
+    flights.set({ ...flights.get(), [slot]: isRetry ? "retry" : "first" });
     memberDisk.set(key, JSON.stringify({ requestId, body: kept }));
     try {
       const parts = { params, body: { ...(body as object), requestId } };
       const reply = await mutateAsync(parts as unknown as Parts<E>);
       memberDisk.remove(key);
       haptics.success();
-      onSent(reply);
+      if (onScreen.current) onSent(reply);
     } catch (thrown) {
       if (!(thrown instanceof ApiError)) throw thrown;
       haptics.error();
@@ -97,16 +105,15 @@ export function useSendOnce<E extends Endpoint>(
       // A refusal suggests that the figures on screen are out of date.
       if (refreshes?.length !== 0) void refresh(...(refreshes ?? []));
     } finally {
-      busy.current = false;
-      setFlight(null);
+      flights.set({ ...flights.get(), [slot]: undefined });
     }
   }
 
   return {
     send: (body) => void send(body),
-    isSending: flight !== null,
+    isSending,
     error,
-    unconfirmed: flight === "first" ? null : waiting,
+    unconfirmed: waiting,
     retry: () => void (waiting && send(waiting)),
     discard: () => void memberDisk.remove(key),
     clearError,

@@ -1,4 +1,5 @@
 import type { OrderDraft, Ticket } from "@kotsubu/core/api/orders";
+import { MIN_FUND_YEN } from "@kotsubu/core/money/amounts";
 import { mostThatFits } from "@kotsubu/core/orders/estimate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,22 +18,27 @@ interface ShortcutsProps {
 
 type Way = Entry["measure"] | "all";
 
-const FUND_PRESETS_YEN = [100, 500, 1000];
-const SHARE_PRESETS = [1, 5, 10];
+const FUND_PRESETS_YEN = [MIN_FUND_YEN, 500, 1000] as const;
+const SHARE_PRESETS = [1, 5, 10] as const;
 
 /** The row above the keypad: sizes to buy, or the ways to sell. */
 export function Shortcuts({ ticket, draft, entry, onChange }: ShortcutsProps): ReactNode {
   const t = useTradeStrings();
   const isFund = ticket.class === "fund";
   if (draft.side === "buy") {
+    const presets = isFund ? FUND_PRESETS_YEN : SHARE_PRESETS;
     return (
       <Presets
-        values={isFund ? FUND_PRESETS_YEN : SHARE_PRESETS}
+        values={presets}
         unit={entry.measure}
         value={entry.size}
         onChange={(size) => onChange({ size })}
       >
-        <Chip label={t("mostChip")} onPress={() => onChange({ size: mostThatFits(ticket, draft) })} />
+        {/* When nothing fits, the smallest order goes in, so that the screen says why. */}
+        <Chip
+          label={t("mostChip")}
+          onPress={() => onChange({ size: mostThatFits(ticket, draft) || presets[0] })}
+        />
       </Presets>
     );
   }

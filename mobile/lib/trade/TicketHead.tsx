@@ -19,7 +19,7 @@ export const TicketHead = memo(function TicketHead({ ticket }: { ticket: Ticket 
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text variant="lead" weight="700">
+        <Text variant="lead" weight="700" maxScale={1.4}>
           {nameOf(ticket)}
         </Text>
         <Text variant="caption" tone="quiet">

@@ -1,4 +1,5 @@
 import { getQuote, type OrderDraft } from "@kotsubu/core/api/orders";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useApi } from "@/lib/api/hooks";
 import { Card } from "@/lib/components/Card";
@@ -20,8 +21,8 @@ export function UnconfirmedOrder({ order }: { order: OrderDraft & { code: string
       <ListRow
         title={ticket ? nameOf(ticket) : order.code}
         subtitle={[t(order.side), size, frames(order.frame ?? order.account)].join(" · ")}
-        last
       />
+      <ListRow icon="clock" title={t("seeHistory")} last onPress={() => router.push("/history")} />
     </Card>
   );
 }

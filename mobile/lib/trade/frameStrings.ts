@@ -9,7 +9,7 @@ export const useFrameStrings = defineStrings({
     tsumitate: "NISA tsumitate",
     growth: "NISA growth",
     "nisa.hint": "No tax on gains",
-    "taxable.hint": "20% tax on gains",
+    "taxable.hint": "About 20% tax",
   },
   ja: {
     account: "口座",

@@ -63,6 +63,7 @@ export const useTradeStrings = defineStrings({
     "promise.shareBuy":
       "The price may move before it fills. If it rises past your cash or allowance, nothing is bought. The value can fall.",
     "promise.shareSell": "The price may move before it fills, so you may receive a little more or less.",
+    seeHistory: "Look for it in History",
     prospectusRead: "I have read the prospectus",
     prospectusOpen: "Read it",
   },
@@ -127,6 +128,7 @@ export const useTradeStrings = defineStrings({
     "promise.shareBuy":
       "成立までに株価が動くことがあります。買付余力や投資枠を超えた場合は購入されません。元本割れの可能性があります。",
     "promise.shareSell": "成立までに株価が動くと、受取額は少し増えたり減ったりします。",
+    seeHistory: "履歴で確かめる",
     prospectusRead: "目論見書を確認しました",
     prospectusOpen: "読む",
   },
