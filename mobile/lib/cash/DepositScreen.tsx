@@ -6,6 +6,7 @@ import { Screen } from "@/lib/components/Screen";
 import { showToast } from "@/lib/components/Toast";
 import { Yen } from "@/lib/components/Yen";
 import { yenText } from "@/lib/i18n/numbers";
+import { EntryButton } from "@/lib/keypad/EntryButton";
 import { EntryScreen } from "@/lib/keypad/EntryScreen";
 import { RetryPrompt } from "@/lib/send/RetryPrompt";
 import { useSendOnce } from "@/lib/send/useSendOnce";
@@ -36,14 +37,16 @@ export function DepositScreen({ suggestedYen }: { suggestedYen: number }): React
   return (
     <EntryScreen
       title={t("deposit")}
-      action={{
-        label: t("deposit.action"),
-        busy: sender.isSending,
-        onPress: () => sender.send({ amountYen }),
-      }}
-      obstacle={refusal}
       failure={sender.error}
-      whatNext={t("deposit.ready")}
+      footer={
+        <EntryButton
+          label={t("deposit.action")}
+          busy={sender.isSending}
+          onPress={() => sender.send({ amountYen })}
+          obstacle={refusal}
+          whatNext={t("deposit.ready")}
+        />
+      }
     >
       <TransferEntry
         kind="deposit"

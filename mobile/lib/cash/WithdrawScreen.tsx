@@ -7,6 +7,7 @@ import { goBack } from "@/lib/components/goBack";
 import { Sheet } from "@/lib/components/Sheet";
 import { showToast } from "@/lib/components/Toast";
 import { yenText } from "@/lib/i18n/numbers";
+import { EntryButton } from "@/lib/keypad/EntryButton";
 import { EntryScreen } from "@/lib/keypad/EntryScreen";
 import { useSendOnce } from "@/lib/send/useSendOnce";
 import { useCashStrings } from "./strings";
@@ -33,9 +34,14 @@ export function WithdrawScreen(): ReactNode {
   return (
     <EntryScreen
       title={t("withdrawal")}
-      action={{ label: t("withdrawal.action"), onPress: () => setConfirming(true) }}
-      obstacle={refusal}
-      whatNext={t("withdrawal.ready")}
+      footer={
+        <EntryButton
+          label={t("withdrawal.action")}
+          onPress={() => setConfirming(true)}
+          obstacle={refusal}
+          whatNext={t("withdrawal.ready")}
+        />
+      }
     >
       <TransferEntry
         kind="withdrawal"

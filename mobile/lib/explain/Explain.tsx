@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { Button } from "@/lib/components/Button";
 import { Card } from "@/lib/components/Card";
 import { IconButton } from "@/lib/components/IconButton";
@@ -15,7 +15,7 @@ interface ExplainProps<Term extends Jargon> {
 }
 
 /** The info button beside a piece of jargon, and the sheet that it opens. */
-export function Explain<Term extends Jargon>({ term, figures }: ExplainProps<Term>): ReactNode {
+function InfoButton<Term extends Jargon>({ term, figures }: ExplainProps<Term>): ReactNode {
   const t = useExplainStrings();
   const [open, setOpen] = useState(false);
   const title = t(`${term}.title`);
@@ -35,6 +35,9 @@ export function Explain<Term extends Jargon>({ term, figures }: ExplainProps<Ter
     </>
   );
 }
+
+// It often sits beside a keypad, which renders at every press.
+export const Explain = memo(InfoButton) as typeof InfoButton;
 
 function Lesson<Term extends Jargon>({ term, figures }: ExplainProps<Term>): ReactNode {
   const t = useExplainStrings();

@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path, Text } from "react-native-svg";
 import { FONTS, space, TYPE, usePalette } from "@/lib/theme";
+import { useCaptionStrings } from "./captionStrings";
 import { CANVAS, DRAWINGS } from "./drawings";
 import type { Jargon } from "./figures";
 
 export function Picture({ term }: { term: Jargon }): ReactNode {
   const palette = usePalette();
+  const t = useCaptionStrings();
   const { grey, green, line, dashed, captions } = DRAWINGS[term];
   return (
     <View aria-hidden style={styles.frame}>
@@ -17,7 +19,7 @@ export function Picture({ term }: { term: Jargon }): ReactNode {
           {dashed ? <Path d={dashed} stroke={palette.quiet} strokeDasharray="2 6" /> : null}
           {green ? <Path d={green} fill={palette.action} stroke="none" /> : null}
         </G>
-        {captions?.map(([x, y, caption]) => (
+        {captions.map(([x, y, caption]) => (
           <Text
             key={caption}
             x={x}
@@ -26,9 +28,9 @@ export function Picture({ term }: { term: Jargon }): ReactNode {
             fill={palette.second}
             fontFamily={FONTS.text}
             fontSize={TYPE.caption.size}
-            fontWeight="700"
+            fontWeight="600"
           >
-            {caption}
+            {t(caption)}
           </Text>
         ))}
       </Svg>

@@ -14,7 +14,7 @@ interface FrameChoiceProps {
   ticket: Ticket;
   side: Side;
   value: Frame;
-  onChange: (frame: Frame) => void;
+  onChange: (changes: { frame: Frame }) => void;
 }
 
 /** NISA or taxable for a purchase; for a sale, each frame that holds some. */
@@ -31,7 +31,7 @@ export const FrameChoice = memo(function FrameChoice({
     return (
       <AccountChoice
         value={taxAccountOf(value)}
-        onChange={(account) => onChange(account === "nisa" ? ticket.nisa.frame : account)}
+        onChange={(account) => onChange({ frame: account === "nisa" ? ticket.nisa.frame : account })}
         nisa={ticket.nisa.blocked ? undefined : ticket.nisa}
       />
     );
@@ -43,7 +43,12 @@ export const FrameChoice = memo(function FrameChoice({
   }));
   return (
     <View style={styles.row}>
-      <TileChoice label={frames("account")} options={options} value={value} onChange={onChange} />
+      <TileChoice
+        label={frames("account")}
+        options={options}
+        value={value}
+        onChange={(frame) => onChange({ frame })}
+      />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import type { Ticket } from "@kotsubu/core/api/orders";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/lib/components/Text";
 import { Explain } from "@/lib/explain/Explain";
@@ -10,7 +10,7 @@ import { space } from "@/lib/theme";
 import { useTradeStrings } from "./strings";
 
 /** What is being traded, and its latest price. */
-export const TicketHead = memo(function TicketHead({ ticket }: { ticket: Ticket }): ReactNode {
+export function TicketHead({ ticket }: { ticket: Ticket }): ReactNode {
   const t = useTradeStrings();
   const dates = useDates();
   const nameOf = useInstrumentName();
@@ -35,7 +35,7 @@ export const TicketHead = memo(function TicketHead({ ticket }: { ticket: Ticket 
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -space.md, marginBottom: space.md },

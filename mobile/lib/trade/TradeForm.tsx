@@ -1,20 +1,20 @@
 import type { Side } from "@kotsubu/core/api/money";
 import type { OrderDraft, Ticket } from "@kotsubu/core/api/orders";
-import type { Frame } from "@kotsubu/core/nisa/frames";
 import { estimateOrder } from "@kotsubu/core/orders/estimate";
-import { type ReactNode, useCallback } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import type { ReactNode } from "react";
+import { type Control, useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "@/lib/components/Banner";
 import { useDates } from "@/lib/i18n/dates";
 import { BigAmount } from "@/lib/keypad/BigAmount";
+import { EntryButton } from "@/lib/keypad/EntryButton";
 import { EntryScreen } from "@/lib/keypad/EntryScreen";
 import { Keypad } from "@/lib/keypad/Keypad";
 import { space } from "@/lib/theme";
-import { countedIn, draftOf, type Entry, firstEntry, sellable } from "./entry";
+import { countedIn, draftOf, type Entry, firstEntry, presetsFor, sellable } from "./entry";
 import { EstimateLines, isTooMuch } from "./EstimateLines";
 import { FrameChoice } from "./FrameChoice";
-import { Shortcuts } from "./Shortcuts";
+import { BuySizes, SellWays } from "./SizeChips";
 import { useTradeStrings } from "./strings";
 import { TicketHead } from "./TicketHead";
 
@@ -29,52 +29,97 @@ interface TradeFormProps {
   onReview: (draft: OrderDraft) => void;
 }
 
-/** Prices every key press from the ticket, with the code that the server decides by. */
+interface PartProps {
+  control: Control<{ entry: Entry }>;
+  ticket: Ticket;
+  side: Side;
+}
+
+/** Prices every key press from the ticket, with the code that the server decides by. Only its parts watch the entry. */
 export function TradeForm({ ticket, side, failure, notice, onEdit, onReview }: TradeFormProps): ReactNode {
   const t = useTradeStrings();
-  const dates = useDates();
-  const { control, getValues, setValue } = useForm<{ entry: Entry }>({
-    defaultValues: { entry: firstEntry(ticket, side) },
-  });
-  const entry = useWatch({ control, name: "entry" });
-  const change = useCallback(
-    (changes: Partial<Entry>) => {
-      setValue("entry", { ...getValues("entry"), ...changes });
-      onEdit();
-    },
-    [getValues, setValue, onEdit],
-  );
-  const chooseFrame = useCallback((frame: Frame) => change({ frame }), [change]);
+  const { control, getValues, setValue } = useForm({ defaultValues: { entry: firstEntry(ticket, side) } });
+  const part = { control, ticket, side };
 
-  const draft = draftOf(side, entry);
-  const estimate = estimateOrder(ticket, draft);
-  const heldUnits = sellable(ticket).find(({ frame }) => frame === entry.frame)?.availableUnits ?? 0;
-  const { size, measure } = entry.all ? { size: heldUnits, measure: countedIn(ticket) } : entry;
-  const untouched = estimate.refusal === "quantity_invalid" && measure !== "yen";
-  const isFund = ticket.class === "fund";
-  const when = { priced: dates.shortDay(ticket.pricingDate), deadline: dates.dayAndTime(ticket.acceptedAt) };
+  function change(changes: Partial<Entry>): void {
+    setValue("entry", { ...getValues("entry"), ...changes });
+    onEdit();
+  }
 
   return (
     <EntryScreen
       title={t(side)}
-      action={{ label: t("review"), onPress: () => onReview(draft) }}
-      obstacle={untouched ? t(`enter.${measure}`) : estimate.refusal}
       failure={failure}
-      whatNext={t(isFund ? "next.fund" : ticket.cancellable ? "next.closed" : "next.open", when)}
+      footer={<ReviewButton {...part} onPress={() => onReview(draftOf(side, getValues("entry")))} />}
     >
       {notice}
       <TicketHead ticket={ticket} />
-      <FrameChoice ticket={ticket} side={side} value={entry.frame} onChange={chooseFrame} />
-      {!isFund && ticket.cancellable && (
-        <Banner icon="clock" text={t("closed", when)} style={styles.closed} />
+      <Fields {...part} onChange={change} />
+    </EntryScreen>
+  );
+}
+
+function Fields({
+  control,
+  ticket,
+  side,
+  onChange,
+}: PartProps & { onChange: (changes: Partial<Entry>) => void }): ReactNode {
+  const t = useTradeStrings();
+  const dates = useDates();
+  const entry = useWatch({ control, name: "entry" });
+  const { frame, all } = entry;
+  const draft = draftOf(side, entry);
+  const estimate = estimateOrder(ticket, draft);
+  const heldUnits = sellable(ticket).find((position) => position.frame === frame)?.availableUnits ?? 0;
+  const { size, measure } = all ? { size: heldUnits, measure: countedIn(ticket) } : entry;
+  return (
+    <>
+      <FrameChoice ticket={ticket} side={side} value={frame} onChange={onChange} />
+      {ticket.class !== "fund" && ticket.cancellable && (
+        <Banner
+          icon="clock"
+          text={t("closed", { deadline: dates.dayAndTime(ticket.acceptedAt) })}
+          style={styles.closed}
+        />
       )}
       <View style={styles.middle}>
         <BigAmount value={size} unit={measure} label={t(`by.${measure}`)} invalid={isTooMuch(estimate)} />
-        <EstimateLines ticket={ticket} draft={draft} estimate={estimate} onChange={change} />
+        <EstimateLines ticket={ticket} draft={draft} estimate={estimate} onChange={onChange} />
       </View>
-      <Shortcuts ticket={ticket} draft={draft} entry={entry} onChange={change} />
-      <Keypad value={size} onChange={(typed) => change({ size: typed, measure, all: false })} />
-    </EntryScreen>
+      {side === "buy" ? (
+        <BuySizes
+          ticket={ticket}
+          account={draft.account}
+          chosen={presetsFor(ticket).find((preset) => preset === size)}
+          onChange={onChange}
+        />
+      ) : (
+        <SellWays ticket={ticket} way={all ? "all" : measure} onChange={onChange} />
+      )}
+      <Keypad value={size} onChange={(typed) => onChange({ size: typed, measure, all: false })} />
+    </>
+  );
+}
+
+function ReviewButton({ control, ticket, side, onPress }: PartProps & { onPress: () => void }): ReactNode {
+  const t = useTradeStrings();
+  const dates = useDates();
+  const entry = useWatch({ control, name: "entry" });
+  const { refusal } = estimateOrder(ticket, draftOf(side, entry));
+  const situation = ticket.class === "fund" ? "fund" : ticket.cancellable ? "closed" : "open";
+  return (
+    <EntryButton
+      label={t("review")}
+      onPress={onPress}
+      obstacle={
+        refusal === "quantity_invalid" && entry.measure !== "yen" ? t(`enter.${entry.measure}`) : refusal
+      }
+      whatNext={t(`next.${situation}`, {
+        priced: dates.shortDay(ticket.pricingDate),
+        deadline: dates.dayAndTime(ticket.acceptedAt),
+      })}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Side } from "@kotsubu/core/api/money";
 import type { OrderDraft, Ticket } from "@kotsubu/core/api/orders";
+import { MIN_FUND_YEN } from "@kotsubu/core/money/amounts";
 import { type Frame, taxAccountOf } from "@kotsubu/core/nisa/frames";
 import type { Measure } from "@/lib/keypad/useSizeText";
 
@@ -28,6 +29,11 @@ export function countedIn(ticket: Ticket): Measure {
 /** What an order is usually sized in. */
 export function orderedIn(ticket: Ticket): Measure {
   return ticket.class === "fund" ? "yen" : "shares";
+}
+
+/** The smallest possible purchase comes first. */
+export function presetsFor(ticket: Ticket): [number, ...number[]] {
+  return ticket.class === "fund" ? [MIN_FUND_YEN, 500, 1000] : [1, 5, 10];
 }
 
 export function firstEntry(ticket: Ticket, side: Side): Entry {
