@@ -1,4 +1,4 @@
-import { apply, completeDraft, newcomer } from "../server/test/support/accounts";
+import { apply, completeDraft, newcomer, PASSWORD } from "../server/test/support/accounts";
 import { drawnId } from "../server/test/support/id-photo";
 import { expect, test } from "./support/test";
 
@@ -14,7 +14,6 @@ test("acceptance 12: a new user submits the application, and Home shows it as su
   page,
 }) => {
   test.slow();
-  const member = await newcomer(server);
   async function answer(fields: Record<string, string>) {
     for (const [label, typed] of Object.entries(fields)) await app.field(label).fill(typed);
     await app.button("Next").click();
@@ -24,12 +23,17 @@ test("acceptance 12: a new user submits the application, and Home shows it as su
     await app.button("Next").click();
   }
 
-  await app.open("/", { as: member });
+  await app.open("/welcome");
   await app.button("Open account").click();
+  const login = { loginId: "hanako", password: PASSWORD };
+  await app.field("Display name").fill("Hanako");
+  await app.field("Login ID").fill(login.loginId);
+  await app.field("Password").fill(login.password);
+  await app.button("Create a login").click();
   await expect(app.text("What is your name?")).toBeVisible();
   await app.checkScreen("apply-name");
   await answer({ "Family name": "見本", "Given name": "花子" });
-  await answer({ "Family name in kana": "みほん", "Given name in kana": "ﾊﾅｺ" });
+  await answer({ "Family name in kana": "みほん", "Given name in kana": "hanako" });
   await answer({ "Date of birth": "20100102" });
   await expect(app.text("You must be 18 or older to open an account")).toBeVisible();
   await app.checkScreen("apply-birth");
@@ -61,6 +65,7 @@ test("acceptance 12: a new user submits the application, and Home shows it as su
   await expect(app.tab("Home")).toBeVisible();
   await expect(app.text("Application submitted")).toBeVisible();
   await app.checkScreen("apply-submitted");
+  const member = server.as((await server.visitor.post("/auth/sign-in", login)).token);
   expect((await member.get("/application")).application).toMatchObject({
     status: "submitted",
     fields: { birthDate: "1990-01-02", postcode: "100-0001", phone: "09012345678", wantsNisa: true },
@@ -124,7 +129,8 @@ test("Home's card follows the review to a rejection, and then a second try to ap
 test("an answer is corrected from the review, in Japanese at 200% text", async ({ server, app }) => {
   const member = await newcomer(server);
   await completeDraft(server, member);
-  await app.open("/open-account", { as: member, language: "ja", textScale: 2 });
+  await app.open("/assets", { as: member, language: "ja", textScale: 2 });
+  await app.button("申し込みを続ける").click();
   await expect(app.text("この内容でよろしいですか？")).toBeVisible();
   await app.checkScreen("apply-review-ja");
   await app.button(/^住所/).click();
@@ -132,4 +138,7 @@ test("an answer is corrected from the review, in Japanese at 200% text", async (
   await app.checkScreen("apply-address-ja");
   await app.button("次へ").click();
   await expect(app.text("〒100-0001 東京都千代田区千代田1-1 こつぶ荘101")).toBeVisible();
+  await app.button("申し込む").click();
+  await expect(app.tab("ホーム")).toHaveAttribute("aria-selected", "true");
+  await expect(app.text("申し込みを受け付けました")).toBeVisible();
 });

@@ -14,6 +14,8 @@ test.each([
   ["familyKana", "やまだ", "ヤマダ"],
   ["familyKana", "ﾔﾏﾀﾞ", "ヤマダ"],
   ["givenKana", "めありー　ゔぃー", "メアリー ヴィー"],
+  ["givenKana", "Ken'ichi", "ケンイチ"],
+  ["givenKana", "Smith", "kana_invalid"],
   ["givenKana", "花子", "kana_invalid"],
   ["givenKana", "", "kana_invalid"],
   ["birthDate", "平成2年1月2日", "1990-01-02"],

@@ -47,6 +47,7 @@ describe("an ID photo", () => {
     ["of a bare wall", () => flat("#c8c8c0").jpeg(), "photo_blurred"],
     ["with a soft reflection", () => drawnId({ glare: 30 }).jpeg(), "photo_glare"],
     ["with a hard reflection", () => drawnId({ glare: 1 }).jpeg(), "photo_glare"],
+    ["mostly under a reflection", () => drawnId({ glare: 1, glareSize: 1.9 }).jpeg(), "photo_glare"],
     ["burnt out by the flash", () => drawnId().linear(1, 170).jpeg(), "photo_glare"],
   ])("%s", async (_, picture, outcome) => {
     expect(await outcomeOf(await (await picture()).toBuffer())).toBe(outcome);

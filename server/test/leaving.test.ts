@@ -49,6 +49,7 @@ test("unlinking pauses plans, and linking again finds the money as it was left",
 
 test("deleting an account erases the person, cancels plans and keeps the trade records", async () => {
   const member = await saver();
+  await member.put("/favourites/F", { alertsOn: false });
   await member.post("/posts", withRequestId({ kind: "memo", body: "My first ¥100" }));
   expect((await member.send("POST", "/me/delete", { password: "not it" })).body.code).toBe("wrong_password");
   expect((await server.visitor.get("/posts?feed=latest")).items).toHaveLength(1);
@@ -59,7 +60,15 @@ test("deleting an account erases the person, cancels plans and keeps the trade r
   expect((await member.send("GET", "/me")).status).toBe(401);
   expect((await server.visitor.get("/posts?feed=latest")).items).toEqual([]);
   expect((await server.visitor.send("GET", `/users/${member.userId}`)).status).toBe(404);
-  for (const table of ["credentials", "knownSources", "applications", "idPhotos", "inbox", "brokerLinks"]) {
+  for (const table of [
+    "credentials",
+    "knownSources",
+    "applications",
+    "idPhotos",
+    "inbox",
+    "favourites",
+    "brokerLinks",
+  ]) {
     expect(await rowsOf(table), table).toEqual([]);
   }
   expect(await rowsOf("users")).toMatchObject([{ displayName: "", bio: null }]);

@@ -15,10 +15,12 @@ export function readPhone(typed: string): string | null {
   return /^0([5-9]0\d{8}|[1-9][1-9]\d{7})$/.test(digits) ? digits : null;
 }
 
-/** Full-width katakana, from kana of either kind and width. */
+/** Full-width katakana, from kana of either kind and width, or from romaji for those with no Japanese keyboard. */
 export function readKana(typed: string): string | null {
-  const folded = typed.normalize("NFKC").trim().replace(/\s+/g, " ");
-  return /^[ぁ-ゖァ-ヺ][ぁ-ゖァ-ヺー・ ]*$/.test(folded)
-    ? folded.replace(/[ぁ-ゖ]+/g, (run) => toKatakana(run))
-    : null;
+  const kana = typed
+    .normalize("NFKC")
+    .trim()
+    .replace(/\s+/g, " ")
+    .replace(/[ぁ-ゖ]+|[a-z][a-z'-]*/gi, (run) => toKatakana(run.toLowerCase()));
+  return /^[ァ-ヺ][ァ-ヺー・ ]*$/.test(kana) ? kana : null;
 }

@@ -16,7 +16,7 @@ export const ACCOUNT_REFUSALS = {
   already_linked: [422, "You already have a linked account; unlink it first"],
   link_failed: [422, "Could not link; check your ID or try later"],
   legal_name_invalid: [422, "Enter the name on your ID, in up to 50 characters"],
-  kana_invalid: [422, "Enter the reading in katakana or hiragana"],
+  kana_invalid: [422, "Enter the reading in kana, or in romaji such as sumisu"],
   birth_date_invalid: [422, "Enter a past date with the year first, such as 1990/1/2"],
   under_age: [422, "You must be 18 or older to open an account"],
   postcode_invalid: [422, "Enter a postcode of 7 digits"],

@@ -81,7 +81,7 @@ export function ApplicationSteps({ draft }: { draft: DetailedApplication | null 
         ) : page === "photo" ? (
           <PhotoStep hasPhoto={draft?.hasPhoto ?? false} />
         ) : (
-          <StepFields step={page} control={form.control} onDone={next} />
+          <StepFields step={page} form={form} onDone={next} />
         )}
       </StepScreen>
       <LeaveGuard active={page !== "review" && Object.keys(dirtyFields).length > 0} />

@@ -5,6 +5,7 @@ import {
   type Step,
   STEP_FIELDS,
 } from "@kotsubu/core/application/answers";
+import { readKana } from "@kotsubu/core/application/contact";
 import { yearOf } from "@kotsubu/core/calendar/day";
 import { firstNisaYear } from "@kotsubu/core/nisa/limits";
 import { readDate } from "@kotsubu/core/text/date";
@@ -19,6 +20,7 @@ import type { TextFieldProps } from "@/lib/components/TextField";
 import { useDates } from "@/lib/i18n/dates";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { useApplyStrings } from "./strings";
+import type { DraftForm } from "./useDraftForm";
 
 const INPUTS = {
   familyName: { autoComplete: "family-name" },
@@ -34,15 +36,16 @@ const INPUTS = {
 
 interface StepFieldsProps {
   step: Exclude<Step, "photo">;
-  control: Control<Answers>;
+  form: DraftForm;
   onDone: () => void;
 }
 
-export function StepFields({ step, control, onDone }: StepFieldsProps): ReactNode {
+export function StepFields({ step, form: { control, setFocus }, onDone }: StepFieldsProps): ReactNode {
   const t = useApplyStrings();
   const dates = useDates();
   const { today, practice } = useService();
-  const birthDate = readDate(useWatch({ control, name: "birthDate" }));
+  const typed = useWatch({ control });
+  const birthDate = readDate(typed.birthDate ?? "");
 
   if (step === "occupation" || step === "experience") {
     const values = step === "occupation" ? OCCUPATIONS : EXPERIENCES;
@@ -62,7 +65,13 @@ export function StepFields({ step, control, onDone }: StepFieldsProps): ReactNod
       </>
     );
   }
-  const fields = STEP_FIELDS[step];
+  const fields: readonly (keyof typeof INPUTS)[] = STEP_FIELDS[step];
+  // Shows how what was typed will be read.
+  const hints: Partial<Record<keyof Answers, string | null>> = {
+    familyKana: readKana(typed.familyKana ?? ""),
+    givenKana: readKana(typed.givenKana ?? ""),
+    birthDate: birthDate ? dates.day(birthDate) : t("birthDateHint"),
+  };
   return (
     <>
       {fields.map((name, index) => (
@@ -72,10 +81,12 @@ export function StepFields({ step, control, onDone }: StepFieldsProps): ReactNod
           control={control}
           name={name}
           label={t(name)}
-          hint={name === "birthDate" ? (birthDate ? dates.day(birthDate) : t("birthDateHint")) : undefined}
+          hint={hints[name] ?? undefined}
           autoFocus={index === 0}
           autoCorrect={false}
-          onSubmitEditing={index === fields.length - 1 ? onDone : undefined}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => (index === fields.length - 1 ? onDone() : setFocus(fields[index + 1]!))}
         />
       ))}
       {step === "name" && practice && <Banner text={t("practiceDetails")} />}

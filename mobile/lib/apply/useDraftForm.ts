@@ -24,8 +24,9 @@ const BLANK = {
   phone: "",
 };
 
-interface DraftForm {
+export interface DraftForm {
   control: Control<Answers>;
+  setFocus: (field: keyof Answers) => void;
   saving: boolean;
   error: ApiError | null;
   /** Checks these answers and adds them to the draft. `onSaved` runs only if both succeed. */
@@ -39,7 +40,7 @@ export function keepDraft(application: DetailedApplication): void {
 /** One form across all the steps, so that going back loses nothing that was typed. */
 export function useDraftForm(draft: DetailedApplication | null): DraftForm {
   const { today } = useService();
-  const { control, trigger, getValues, setValue, resetField } = useForm<Answers>({
+  const { control, trigger, getValues, setValue, resetField, setFocus } = useForm<Answers>({
     resolver: zodResolver(answerRules(today)),
     defaultValues: { ...BLANK, ...draft?.fields },
     mode: "onTouched",
@@ -63,5 +64,5 @@ export function useDraftForm(draft: DetailedApplication | null): DraftForm {
     );
   }
 
-  return { control, save, saving: saving.isPending, error: saving.error };
+  return { control, setFocus, save, saving: saving.isPending, error: saving.error };
 }

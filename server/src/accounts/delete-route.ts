@@ -2,21 +2,15 @@ import { deleteMe } from "@kotsubu/core/api/auth";
 import { DONE } from "@kotsubu/core/api/common";
 import { cancelPlan } from "@kotsubu/core/book/plans";
 import type { FastifyInstance } from "fastify";
+import { eraseFavouritesAndAlerts } from "../alerts/favourites";
 import { lockMember } from "../auth/members";
 import { confirmPassword } from "../auth/sign-in";
 import { eraseMember } from "../community/erase";
 import { route } from "../http/route";
 import { revokeLink, stopPlans } from "./link/unlink";
 
-const PERSONAL_TABLES = [
-  // Before the sessions, so that a sign-in under way either fails or is caught.
-  "credentials",
-  "sessions",
-  "applications",
-  "favourites",
-  "alertSettings",
-  "alertEvents",
-] as const;
+// Credentials go before sessions, so that a sign-in under way either fails or is caught.
+const PERSONAL_TABLES = ["credentials", "sessions", "applications"] as const;
 
 /** The member's row stays, blank, so that the trade records still lead to an ID. */
 export function deleteMemberRoute(app: FastifyInstance): void {
@@ -37,6 +31,7 @@ export function deleteMemberRoute(app: FastifyInstance): void {
         .set({ displayName: "", bio: null, role: "user", deletedAt: now })
         .where("id", "=", member.id)
         .execute();
+      await eraseFavouritesAndAlerts(trx, member.id);
       return eraseMember(trx, member.id);
     });
     await events.publish("signedOut", { userId: member.id });

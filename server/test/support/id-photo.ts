@@ -22,7 +22,14 @@ function lettering(text: string, x: number, y: number) {
 }
 
 /** A drawn card on a table, 1600 × 1200. `glare` is how soft the edge of a reflection is. */
-export function drawnId({ table = "#5b4a3a", paper = "#dfe5da", ink = "#1c1c22", tilt = 2, glare = 0 } = {}) {
+export function drawnId({
+  table = "#5b4a3a",
+  paper = "#dfe5da",
+  ink = "#1c1c22",
+  tilt = 2,
+  glare = 0,
+  glareSize = 1,
+} = {}) {
   const print = LINES.map((line, index) => lettering(line, 230, 330 + index * 95)).join("");
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200">
     <filter id="soft" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="${glare}"/></filter>
@@ -32,7 +39,7 @@ export function drawnId({ table = "#5b4a3a", paper = "#dfe5da", ink = "#1c1c22",
       <path d="${print}" stroke="${ink}" stroke-width="4" fill="none"/>
       <rect x="1110" y="440" width="260" height="340" fill="#7fa6cf"/><circle cx="1240" cy="580" r="80" fill="#d9b08c"/>
     </g>
-    ${glare ? '<ellipse cx="640" cy="560" rx="270" ry="190" fill="#fff" filter="url(#soft)"/>' : ""}
+    ${glare ? `<ellipse cx="720" cy="600" rx="${270 * glareSize}" ry="${190 * glareSize}" fill="#fff" filter="url(#soft)"/>` : ""}
   </svg>`;
   return sharp(Buffer.from(svg));
 }

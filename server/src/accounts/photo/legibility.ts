@@ -21,7 +21,7 @@ interface Tile {
 const TILE_SIDE = 16;
 const DIM_PAPER = 85;
 const PRINT_CONTRAST = 40;
-const MIN_PRINT_SHARE = 0.03;
+const MIN_PRINT_SHARE = 0.02;
 const MIN_SHARPNESS = 0.55;
 const BURNT_OUT = 248;
 const WASHED_OUT_INK = 175;
@@ -70,18 +70,22 @@ function liesWithin(print: Tile[], tile: Tile): boolean {
   });
 }
 
+/** Print with pure white all round it shows that the white is paper, as in a scan. A reflection has none inside. */
+function isPrintedOnWhite(tiles: Tile[], print: Tile[]): boolean {
+  const white = new Set(
+    tiles.filter(({ brightest }) => brightest >= BURNT_OUT).map(({ row, column }) => `${row},${column}`),
+  );
+  const steps = [-1, 0, 1];
+  const onWhite = print.filter(({ row, column }) =>
+    steps.every((down) => steps.every((across) => white.has(`${row + down},${column + across}`))),
+  );
+  return onWhite.length > MIN_PRINT_SHARE * tiles.length;
+}
+
 function hasGlare(tiles: Tile[], print: Tile[]): boolean {
   if (quantile(tiles, "darkest", 0.02) > WASHED_OUT_INK)
     return quantile(tiles, "brightest", 0.5) >= BURNT_OUT;
-  // Where the paper itself is pure white, as in a scan, white patches are only its margins.
-  if (
-    quantile(
-      tiles.filter((tile) => liesWithin(print, tile)),
-      "brightest",
-      0.25,
-    ) >= BURNT_OUT
-  )
-    return false;
+  if (isPrintedOnWhite(tiles, print)) return false;
   const burnt = tiles.filter((tile) => tile.darkest >= BURNT_OUT && liesWithin(print, tile));
   return burnt.length > MAX_GLARE_SHARE * tiles.length;
 }
