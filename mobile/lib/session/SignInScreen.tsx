@@ -9,6 +9,7 @@ import { StepScreen } from "@/lib/components/StepScreen";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { SampleMembers } from "./SampleMembers";
 import { useSessionStrings } from "./strings";
+import { LOGIN_ID_INPUT } from "./loginIdInput";
 import { useEntry } from "./useEntry";
 import { readSecret } from "./vault";
 
@@ -36,11 +37,7 @@ export function SignInScreen(): ReactNode {
         name="loginId"
         label={t("loginId")}
         rule={(typed) => (typed.trim() ? null : t("loginIdMissing"))}
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="next"
+        {...LOGIN_ID_INPUT}
         onSubmitEditing={() => setFocus("password")}
       />
       <FormField

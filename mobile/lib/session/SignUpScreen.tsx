@@ -9,6 +9,7 @@ import { FormField } from "@/lib/components/FormField";
 import { StepScreen } from "@/lib/components/StepScreen";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { useSessionStrings } from "./strings";
+import { LOGIN_ID_INPUT } from "./loginIdInput";
 import { useEntry } from "./useEntry";
 
 export function SignUpScreen(): ReactNode {
@@ -47,11 +48,7 @@ export function SignUpScreen(): ReactNode {
         label={t("loginId")}
         hint={t("loginIdHint")}
         rule={(typed) => (typed.trim() ? loginIdRefusal(typed) : t("loginIdMissing"))}
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="next"
+        {...LOGIN_ID_INPUT}
         onSubmitEditing={() => setFocus("password")}
       />
       <FormField
