@@ -59,7 +59,7 @@ export const signOut = endpoint({
   response: Done,
 });
 
-export const getMe = endpoint({
+export const getMembership = endpoint({
   method: "GET",
   path: "/me",
   access: "member",

@@ -1,4 +1,4 @@
-import { getMe } from "@kotsubu/core/api/auth";
+import { getMembership } from "@kotsubu/core/api/auth";
 import { getService } from "@kotsubu/core/api/service";
 import { MINUTE_MS } from "@kotsubu/core/calendar/day";
 import { focusManager } from "@tanstack/react-query";
@@ -27,7 +27,7 @@ function isInForeground(): boolean {
 
 function onDrop(tokenRefused: boolean): void {
   // If the token is really dead, this call's 401 signs the member out.
-  if (tokenRefused) void refresh(getMe);
+  if (tokenRefused) void refresh(getMembership);
   else checkConnection();
 }
 

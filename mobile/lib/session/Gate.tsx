@@ -1,4 +1,4 @@
-import { getMe } from "@kotsubu/core/api/auth";
+import { getMembership } from "@kotsubu/core/api/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useApi } from "@/lib/api/hooks";
@@ -32,7 +32,7 @@ export function Gate({ need, screen, children }: GateProps): ReactNode {
 function Invitation({ need }: { need: Need }): ReactNode {
   const t = useSessionStrings();
   const { signedIn, user, link } = useSession();
-  const member = useApi(getMe, {});
+  const member = useApi(getMembership, {});
   const application = useCurrentApplication();
   if (signedIn && !user) return <Loaded query={member}>{() => null}</Loaded>;
   if (need === "member") {

@@ -1,4 +1,4 @@
-import { getMe, type signIn } from "@kotsubu/core/api/auth";
+import { getMembership, type signIn } from "@kotsubu/core/api/auth";
 import type { Reply } from "@kotsubu/core/api/endpoint";
 import { router, useLocalSearchParams } from "expo-router";
 import { queryClient, queryKeyOf } from "@/lib/api/cache";
@@ -25,7 +25,7 @@ export function useEntry(): Entry {
       writeSecret("deviceKey", deviceKey);
       beginSession(token);
       const member = await queryClient
-        .fetchQuery({ queryKey: queryKeyOf(getMe, {}), queryFn: () => call(getMe) })
+        .fetchQuery({ queryKey: queryKeyOf(getMembership, {}), queryFn: () => call(getMembership) })
         .catch(() => undefined);
       if (next && member?.link?.status !== "active") router.replace(`/${next}`);
       else goBack();

@@ -1,4 +1,4 @@
-import { type BrokerLink, getMe, type User } from "@kotsubu/core/api/auth";
+import { type BrokerLink, getMembership, type User } from "@kotsubu/core/api/auth";
 import { useApi } from "@/lib/api/hooks";
 import { useStore } from "@/lib/storage/store";
 import { sessionToken } from "./token";
@@ -16,7 +16,7 @@ interface Session {
 
 export function useSession(): Session {
   const signedIn = useStore(sessionToken) !== null;
-  const { data } = useApi(getMe, {});
+  const { data } = useApi(getMembership, {});
   const link = data?.link ?? null;
   const trader = link?.status === "active";
   return { signedIn, user: data?.user, link, trader, holder: trader || link?.status === "expired" };

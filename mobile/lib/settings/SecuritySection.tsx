@@ -1,4 +1,4 @@
-import { getMe, signOut, signOutEverywhere } from "@kotsubu/core/api/auth";
+import { getMembership, signOut, signOutEverywhere } from "@kotsubu/core/api/auth";
 import { type ReactNode, useState } from "react";
 import { call } from "@/lib/api/call";
 import { useApi, useApiMutation } from "@/lib/api/hooks";
@@ -23,7 +23,7 @@ function signOutHere(): void {
 export function SecuritySection(): ReactNode {
   const t = useSettingsStrings();
   const tSession = useSessionStrings();
-  const loginId = useApi(getMe, {}).data?.loginId;
+  const loginId = useApi(getMembership, {}).data?.loginId;
   const [task, setTask] = useState<Task>();
   const everywhere = useApiMutation(signOutEverywhere, { refreshes: [], onSuccess: endSession });
   const dialog = (name: Task): { open: boolean; onClose: () => void } => ({

@@ -1,7 +1,7 @@
 import {
   changePassword,
   editProfile,
-  getMe,
+  getMembership,
   signIn,
   signOut,
   signOutEverywhere,
@@ -73,7 +73,7 @@ export function authRoutes(app: FastifyInstance): void {
     return DONE;
   });
 
-  route(app, getMe, async ({ member }) => ({
+  route(app, getMembership, async ({ member }) => ({
     user: await readUser(db, member.id),
     loginId: await loginIdOf(db, member.id),
     link: await readLink(db, member.id, clock.now()),

@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import multipart from "@fastify/multipart";
 import {
   getApplication,
@@ -23,15 +24,17 @@ function applicantId(member: Member): string {
   return member.id;
 }
 
+function refuseUpload(): never {
+  throw new Refusal("malformed", { detail: "send the photo as one whole multipart file" });
+}
+
 async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
-  const upload = await request
-    .file()
-    .then((file) => file?.toBuffer())
-    .catch((error: { code?: string }) => {
-      if (error.code === "FST_REQ_FILE_TOO_LARGE") throw new Refusal("photo_too_heavy");
-      throw new Refusal("malformed", { detail: "send the photo as one whole multipart file" });
-    });
-  if (!upload) throw new Refusal("photo_required");
+  const part = await request.file().catch(refuseUpload);
+  if (!part) throw new Refusal("photo_required");
+  // Left alone, the parser would read a file past the limit to its end before saying so.
+  const overLimit = once(part.file, "limit").then(() => null);
+  const upload = await Promise.race([overLimit, part.toBuffer()]).catch(refuseUpload);
+  if (!upload) throw new Refusal("photo_too_heavy");
   return upload;
 }
 
