@@ -5,10 +5,20 @@ import { addShare, dailyPrices, sendPrice } from "./support/prices";
 import { expect, test } from "./support/test";
 
 const SHARE = { name: "Sakura Rail", class: "jp_stock", unitSize: 100 };
-const LANDMARKS = { "2022-01-11": 1000, "2026-01-08": 2500, "2026-12-08": 2000, "2026-12-15": 3100, "2027-01-07": 2750 };
+const LANDMARKS = {
+  "2022-01-11": 1000,
+  "2026-01-08": 2500,
+  "2026-12-08": 2000,
+  "2026-12-15": 3100,
+  "2027-01-07": 2750,
+};
 
 async function addRailway(server) {
-  const closes = dailyPrices("2021-06-01", "2027-01-07", (day, index) => LANDMARKS[day] ?? 2400 + (index % 40) * 5);
+  const closes = dailyPrices(
+    "2021-06-01",
+    "2027-01-07",
+    (day, index) => LANDMARKS[day] ?? 2400 + (index % 40) * 5,
+  );
   await server.addInstrument("9001", SHARE, closes);
   await sendPrice(server, "9001", 2800);
 }
@@ -51,7 +61,11 @@ test("acceptance 5: each range redraws the chart with its own dates", async ({ s
   await app.checkScreen("share");
 });
 
-test("scrubbing rewrites the hero by pointer and by keyboard, and the chart holds still", async ({ server, app, page }) => {
+test("scrubbing rewrites the hero by pointer and by keyboard, and the chart holds still", async ({
+  server,
+  app,
+  page,
+}) => {
   await addRailway(server);
   await app.open("/instrument/9001");
   const chart = chartOn(page);
@@ -93,7 +107,10 @@ test.describe("on a touch screen", () => {
     async function drag(stepX: number, stepY: number) {
       for (let step = 0; step <= 10; step++) {
         const touchPoints = [{ x: 302 + step * stepX, y: y + 200 + step * stepY }];
-        await devtools.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+        await devtools.send("Input.dispatchTouchEvent", {
+          type: step === 0 ? "touchStart" : "touchMove",
+          touchPoints,
+        });
       }
     }
 
@@ -136,7 +153,11 @@ test("a share shows the same live price and change on every screen", async ({ se
   await expect(page.getByTestId("favourite-9001")).toContainText(figures);
 });
 
-test("a closed day, a short flat history, no price and an unknown code each say what they are", async ({ server, app, page }) => {
+test("a closed day, a short flat history, no price and an unknown code each say what they are", async ({
+  server,
+  app,
+  page,
+}) => {
   await addShare(server, "130A", "Newcomer", 300);
   await server.addInstrument("131A", SHARE);
   await server.moveClock("2027-01-09T12:00:00+09:00");
@@ -173,7 +194,10 @@ test.describe("on Toyota's real prices", () => {
   test("a share held through the split of 2021-09-29 shows no 80% fall", async ({ server, app, page }) => {
     await server.addInstrument("7203", { ...SHARE, name: "トヨタ自動車" });
     await server.operator.post("/operator/instruments/7203/splits", { day: "2021-09-29", ratio: 5 });
-    await server.operator.post("/operator/instruments/7203/prices", readFileSync(sharedFile("prices/7203-unadjusted.csv")));
+    await server.operator.post(
+      "/operator/instruments/7203/prices",
+      readFileSync(sharedFile("prices/7203-unadjusted.csv")),
+    );
     const me = await server.newMember({ cashYen: 20_000 });
     await me.post("/orders", withRequestId({ code: "7203", side: "buy", account: "taxable", quantity: 1 }));
     await server.moveClock("2021-09-29T16:00:00+09:00");

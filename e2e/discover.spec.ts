@@ -22,12 +22,29 @@ async function addShares(server) {
 }
 
 async function addFunds(server) {
-  const navs = (from, growth) => dailyPrices(from, "2027-01-07", (day) => (day === "2027-01-07" ? 10_000 + growth : 10_000));
+  const navs = (from, growth) =>
+    dailyPrices(from, "2027-01-07", (day) => (day === "2027-01-07" ? 10_000 + growth : 10_000));
   const shares = { assetKind: "shares", riskLevel: 4 };
-  await server.addInstrument("WORLD", { ...shares, name: "World", region: "world", tsumitate: true, trustFeePct: 0.05775 }, navs("2025-06-02", 1200));
-  await server.addInstrument("US", { ...shares, name: "America", region: "us", trustFeePct: 0.8 }, navs("2026-11-02", -500));
-  await server.addInstrument("BOND", { name: "Bonds", region: "japan", assetKind: "bonds", riskLevel: 1, trustFeePct: 0.132 }, navs("2025-06-02", 10));
-  await server.addInstrument("GOLD", { name: "Bullion", assetKind: "gold", riskLevel: 3, trustFeePct: 0.4 }, navs("2025-06-02", 0));
+  await server.addInstrument(
+    "WORLD",
+    { ...shares, name: "World", region: "world", tsumitate: true, trustFeePct: 0.05775 },
+    navs("2025-06-02", 1200),
+  );
+  await server.addInstrument(
+    "US",
+    { ...shares, name: "America", region: "us", trustFeePct: 0.8 },
+    navs("2026-11-02", -500),
+  );
+  await server.addInstrument(
+    "BOND",
+    { name: "Bonds", region: "japan", assetKind: "bonds", riskLevel: 1, trustFeePct: 0.132 },
+    navs("2025-06-02", 10),
+  );
+  await server.addInstrument(
+    "GOLD",
+    { name: "Bullion", assetKind: "gold", riskLevel: 3, trustFeePct: 0.4 },
+    navs("2025-06-02", 0),
+  );
 }
 
 test("acceptance 7: Travel lists only shares tagged travel", async ({ server, app, page }) => {
@@ -48,7 +65,12 @@ test("acceptance 7: Travel lists only shares tagged travel", async ({ server, ap
 
 test("rankings follow real moves, and an empty one says so", async ({ server, app, page }) => {
   await addShares(server);
-  for (const [code, price] of [["9201", 2626], ["7203", 990], ["7974", 8000]] as const) await sendPrice(server, code, price);
+  for (const [code, price] of [
+    ["9201", 2626],
+    ["7203", 990],
+    ["7974", 8000],
+  ] as const)
+    await sendPrice(server, code, price);
   await app.open("/discover?tab=shares");
   await page.getByRole("radio", { name: "Risers" }).click();
   await expect.poll(() => listedCodes(page)).toEqual(["7203", "9201"]);
@@ -56,14 +78,23 @@ test("rankings follow real moves, and an empty one says so", async ({ server, ap
   await expect(app.text("This ranking is empty for now")).toBeVisible();
 });
 
-test("search leaves composing text alone, and finds a share from the Funds tab", async ({ server, app, page }) => {
+test("search leaves composing text alone, and finds a share from the Funds tab", async ({
+  server,
+  app,
+  page,
+}) => {
   await addShares(server);
   await addFunds(server);
   await app.open("/discover");
   const field = page.getByRole("searchbox");
   await field.focus();
   const keyboard = await page.context().newCDPSession(page);
-  const compose = (text: string) => keyboard.send("Input.imeSetComposition", { text, selectionStart: text.length, selectionEnd: text.length });
+  const compose = (text: string) =>
+    keyboard.send("Input.imeSetComposition", {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
   await compose("とよ");
   await expect(app.text("No funds match, but these shares do")).toBeVisible();
   await compose("とよた");
@@ -77,7 +108,8 @@ test("search leaves composing text alone, and finds a share from the Funds tab",
 });
 
 test("the list pages to its end", async ({ server, app, page }) => {
-  for (let number = 1; number <= 65; number++) await addShare(server, `${1000 + number}`, `Share ${number}`, number);
+  for (let number = 1; number <= 65; number++)
+    await addShare(server, `${1000 + number}`, `Share ${number}`, number);
   await app.open("/discover?tab=shares");
   await page.getByRole("radio", { name: "Lowest price" }).click();
   await page.mouse.move(200, 600);
@@ -106,14 +138,20 @@ test("up to three funds are compared from the first day that they share", async 
   await addFunds(server);
   await app.open("/discover");
   await app.button("Compare").click();
-  for (const name of [/^World/, /^America/, /^Bonds/, /^Bullion/]) await page.getByRole("checkbox", { name }).click();
+  for (const name of [/^World/, /^America/, /^Bonds/, /^Bullion/])
+    await page.getByRole("checkbox", { name }).click();
   await expect(app.text("Three at most; take one off first")).toBeVisible();
   await app.button("Compare 3 funds").click();
 
   const chart = page.getByTestId("compare-chart");
   await expect(chart.getByTestId("chart-dates")).toHaveText("Nov 2, 2026Jan 7, 2027");
-  await expect(chart.getByRole("slider")).toHaveAttribute("aria-valuetext", "Jan 7, 2027 · World +12.00% · America −5.00% · Bonds +0.10%");
-  const patterns = await chart.locator("[data-testid^=chart-line-]").evaluateAll((lines) => lines.map((line) => line.getAttribute("stroke-dasharray")));
+  await expect(chart.getByRole("slider")).toHaveAttribute(
+    "aria-valuetext",
+    "Jan 7, 2027 · World +12.00% · America −5.00% · Bonds +0.10%",
+  );
+  const patterns = await chart
+    .locator("[data-testid^=chart-line-]")
+    .evaluateAll((lines) => lines.map((line) => line.getAttribute("stroke-dasharray")));
   expect(new Set(patterns).size).toBe(3);
   await app.checkScreen("compare");
 });
@@ -128,13 +166,24 @@ test("a visitor who taps Buy is invited to get an account", async ({ server, app
 });
 
 for (const language of ["en", "ja"] as const) {
-  test(`nothing is cut off at 320 wide and 200% text with the longest listed name (${language})`, async ({ server, app, page }) => {
+  test(`nothing is cut off at 320 wide and 200% text with the longest listed name (${language})`, async ({
+    server,
+    app,
+    page,
+  }) => {
     await addShare(server, "2519", LONGEST_LISTED_NAME, 1_234_567.5);
     await addFunds(server);
     const me = await server.newMember({ cashYen: 1_234_567_890 });
     await me.put("/favourites/2519", {});
     await page.setViewportSize({ width: 320, height: 568 });
-    for (const path of ["/discover?tab=shares", "/instrument/2519", "/instrument/WORLD", "/favourites", "/alerts", "/compare?codes=WORLD,US"]) {
+    for (const path of [
+      "/discover?tab=shares",
+      "/instrument/2519",
+      "/instrument/WORLD",
+      "/favourites",
+      "/alerts",
+      "/compare?codes=WORLD,US",
+    ]) {
       await app.open(path, { as: me, language, textScale: 2 });
       await expect(app.text(path.includes("WORLD") ? "World" : /モルガン/).first()).toBeAttached();
       if (path === "/instrument/WORLD") await expect(page.getByTestId("what-if-moment")).toHaveCount(2);

@@ -7,7 +7,9 @@ test("acceptance 6: two +6% moves in one day give exactly one push", async ({ se
   await addShare(server, "9001", "Sakura Rail", 1000);
   const me = await server.newMember();
   const heard = [];
-  page.on("websocket", (socket) => socket.on("framereceived", ({ payload }) => heard.push(JSON.parse(String(payload)))));
+  page.on("websocket", (socket) =>
+    socket.on("framereceived", ({ payload }) => heard.push(JSON.parse(String(payload)))),
+  );
   await app.open("/instrument/9001", { as: me });
   await page.getByRole("checkbox", { name: "Favourite" }).click();
   await app.button("Price alerts").click();
@@ -37,7 +39,10 @@ test("the last tap on the star wins, however slowly the first is answered", asyn
   let release;
   const held = new Promise((resolve) => (release = resolve));
   const answered = [];
-  page.on("response", (response) => response.url().endsWith("/favourites/9001") && answered.push(response.request().method()));
+  page.on(
+    "response",
+    (response) => response.url().endsWith("/favourites/9001") && answered.push(response.request().method()),
+  );
   await page.route("**/favourites/9001", async (route) => {
     if (route.request().method() === "PUT") await held;
     await route.continue();
@@ -68,7 +73,9 @@ test("a hundred favourites draw from one request, and the next is refused", asyn
   await page.reload();
   await expect(app.text("100 of 100")).toBeVisible();
   await expect(page.getByTestId("mini-chart").first()).toBeVisible();
-  expect(asked.filter((path) => path.startsWith("/instruments") || path.endsWith("range=1M"))).toEqual(["/favourites?range=1M"]);
+  expect(asked.filter((path) => path.startsWith("/instruments") || path.endsWith("range=1M"))).toEqual([
+    "/favourites?range=1M",
+  ]);
   await app.checkScreen("favourites");
 
   await app.open("/instrument/1100", { as: me });

@@ -30,7 +30,7 @@ test("a fund says what it holds, risks and costs, and has no 1D", async ({ serve
     "Level 4 of 5",
     "From Jan 14, 2026 to Jan 15, 2026, ¥1,000 would have become ¥500. A larger fall is possible.",
     "¥6 a year on ¥10,000",
-    "Jan 18",
+    "Jan 18, 2027",
   ])
     await expect(app.text(words)).toBeAttached();
   await expect(page.getByTestId("price-chart").getByRole("radio")).toHaveText(["1M", "3M", "1Y", "5Y"]);
@@ -51,24 +51,41 @@ test("what-if shows the worst moment beside the end, and starts that plan", asyn
   await expect(moments.first()).toContainText("On Jan 15, 2026, ¥500 paid in was worth ¥300");
   await expect(moments.first()).toContainText("−40.00%");
   const { totalInvestedYen, valueYen } = await server.visitor.get("/instruments/WORLD/whatif?years=1");
-  await expect(moments.last()).toContainText(`¥${totalInvestedYen.toLocaleString("en")} paid in was worth ¥${valueYen.toLocaleString("en")}`);
+  await expect(moments.last()).toContainText(
+    `¥${totalInvestedYen.toLocaleString("en")} paid in was worth ¥${valueYen.toLocaleString("en")}`,
+  );
 
   await page.getByRole("radio", { name: "¥10,000 a month" }).click();
   await app.button("Start at ¥10,000 a month").click();
   await expect(page).toHaveURL(/plan\/new\?code=WORLD&amountYen=10000&frequency=monthly$/);
 });
 
-test("a saver sees their buys, holding and plan, and chooses what distributions do", async ({ server, app, page }) => {
+test("a saver sees their buys, holding and plan, and chooses what distributions do", async ({
+  server,
+  app,
+  page,
+}) => {
   await addFund(server);
   const me = await server.newMember({ cashYen: 10_000 });
-  await me.post("/plans", withRequestId({ fundCode: "WORLD", amountYen: 100, frequency: "daily", account: "nisa", acceptProspectus: true }));
+  await me.post(
+    "/plans",
+    withRequestId({
+      fundCode: "WORLD",
+      amountYen: 100,
+      frequency: "daily",
+      account: "nisa",
+      acceptProspectus: true,
+    }),
+  );
   await server.moveClock("2027-02-09T22:00:00+09:00");
   await app.open("/instrument/WORLD", { as: me });
 
   // 21 business days from 12 January, less the fund's closed day, at 80 units each.
   await expect(app.text("1,600 units")).toBeAttached();
   await expect(page.getByTestId("holding-value")).toContainText("¥2,000");
-  await expect(page.getByTestId("price-chart").getByTestId("chart-legend")).toHaveText("You boughtYour average cost ¥12,500");
+  await expect(page.getByTestId("price-chart").getByTestId("chart-legend")).toHaveText(
+    "You boughtYour average cost ¥12,500",
+  );
   await page.getByTestId("price-chart").getByRole("slider").press("End");
   await expect(app.text("Feb 9, 2027 · you bought")).toBeVisible();
 

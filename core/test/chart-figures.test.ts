@@ -12,7 +12,10 @@ test("thinning keeps both ends, the peak and the trough, in order and within the
       expect(kept.length).toBeLessThanOrEqual(maxCount);
       expect(kept).toEqual([...new Set(kept)].sort((first, second) => first - second));
       expect([kept[0], kept.at(-1)]).toEqual([0, values.length - 1]);
-      expect([Math.min(...keptValues), Math.max(...keptValues)]).toEqual([Math.min(...values), Math.max(...values)]);
+      expect([Math.min(...keptValues), Math.max(...keptValues)]).toEqual([
+        Math.min(...values),
+        Math.max(...values),
+      ]);
     }),
     { seed: 4 },
   );

@@ -72,7 +72,7 @@ describe("a five-year daily saver", () => {
 
   test("their buys are one band, broken only where the plan was paused", () => {
     const buys = points.map((_, index) => index).filter((index) => index < 400 || index > 600);
-    expect(marksPath(buys, "buy", points, layout, 120)).toBe("M0.0,120H110.6M166.4,120H338.1");
+    expect(marksPath(buys, "buy", points, layout, 120)).toBe("M0.0,120H112.0M166.4,120H339.5");
     expect(spansOf([1, 2, 9], 3)).toEqual([
       [1, 2],
       [9, 9],

@@ -30,7 +30,7 @@ export const Axis = memo(function Axis({ drawing }: { drawing: Drawing | undefin
           tone="quiet"
           maxScale={1.25}
           align={position === 0 ? "left" : position === labels.length - 1 ? "right" : "center"}
-          style={position === 0 || position === 2 ? styles.end : undefined}
+          style={[styles.start, undefined, styles.afternoon][position]}
         >
           {label}
         </Text>
@@ -41,5 +41,7 @@ export const Axis = memo(function Axis({ drawing }: { drawing: Drawing | undefin
 
 const styles = StyleSheet.create({
   row: { minHeight: 21, flexDirection: "row", gap: space.sm, paddingTop: space.xs },
-  end: { flex: 1 },
+  start: { flex: 1 },
+  // The afternoon session is the longer, so this puts the middle label under the break.
+  afternoon: { flex: 1.4 },
 });

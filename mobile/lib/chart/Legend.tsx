@@ -5,7 +5,7 @@ import { Text } from "@/lib/components/Text";
 import { space, usePalette } from "@/lib/theme";
 import { type ChartLine, DASHES, type Drawing } from "./drawing";
 import type { Layout } from "./geometry";
-import { isBanded } from "./marks";
+import { isBanded, marksPaint } from "./marks";
 import { pointerPath } from "./paths";
 import { isInView } from "./Plot";
 import { useChartStrings } from "./strings";
@@ -52,9 +52,7 @@ export const Legend = memo(function Legend({
       <Swatch key={side}>
         <Path
           d={banded ? STROKE : pointerPath(11, side === "buy" ? 0 : 14, side)}
-          fill={side === "buy" ? palette.main : palette.page}
-          stroke={palette.main}
-          strokeWidth={banded ? 3 : 1.25}
+          {...marksPaint(side, banded, palette)}
         />
       </Swatch>,
     ]);

@@ -5,7 +5,7 @@ import { Text } from "@/lib/components/Text";
 import { space, usePalette } from "@/lib/theme";
 import { type ChartNote, DASHES, type Drawing } from "./drawing";
 import type { Layout } from "./geometry";
-import { isBanded, marksPath } from "./marks";
+import { isBanded, marksPaint, marksPath } from "./marks";
 import { linePath } from "./paths";
 
 interface PlotProps {
@@ -37,7 +37,13 @@ export const Plot = memo(function Plot({ drawing, layout, width, height }: PlotP
     <View aria-hidden style={styles.layer}>
       <Svg width={width} height={height} fill="none" strokeLinecap="round" strokeLinejoin="round">
         {lunch && (
-          <Rect x={lunch.fromX} width={lunch.toX - lunch.fromX} height={height} fill={palette.fill} />
+          <Rect
+            x={lunch.fromX}
+            width={lunch.toX - lunch.fromX}
+            y={space.lg}
+            height={height - space.lg}
+            fill={palette.fill}
+          />
         )}
         {opening !== undefined && (
           <Path d={across(opening)} stroke={palette.edge} strokeWidth={1.5} strokeDasharray={DASHES.dotted} />
@@ -71,10 +77,8 @@ export const Plot = memo(function Plot({ drawing, layout, width, height }: PlotP
             <Path
               key={side}
               testID={`chart-marks-${side}`}
-              d={marksPath(marks[side], side, points, layout, side === "buy" ? height - 2 : 2)}
-              fill={side === "buy" ? palette.main : palette.page}
-              stroke={palette.main}
-              strokeWidth={isBanded(marks[side]) ? 3 : 1.25}
+              d={marksPath(marks[side], side, points, layout, side === "buy" ? height - 4 : 6)}
+              {...marksPaint(side, isBanded(marks[side]), palette)}
             />
           ) : null,
         )}

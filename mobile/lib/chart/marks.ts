@@ -1,4 +1,6 @@
 import type { Side } from "@kotsubu/core/api/money";
+import type { PathProps } from "react-native-svg";
+import type { Palette } from "@/lib/theme";
 import type { ChartPoint, Layout } from "./geometry";
 import { pointerPath } from "./paths";
 
@@ -10,6 +12,7 @@ export const MAX_POINTERS = 14;
 const POINTER_GAP = 9;
 // Wider than a long weekend on a year's chart, so that a daily plan reads as one unbroken band.
 const BAND_GAP = 8;
+const TICK_WIDTH = 1.5;
 
 /** Joins ascending positions that lie within `gap` of the last into `[from, to]` spans. */
 export function spansOf(xs: readonly number[], gap: number): [number, number][] {
@@ -26,6 +29,18 @@ export function isBanded(indexes: readonly number[]): boolean {
   return indexes.length > MAX_POINTERS;
 }
 
+/** A band is drawn as a comb of ticks, so that it is not taken for an axis. */
+export function marksPaint(side: Side, banded: boolean, palette: Palette): PathProps {
+  if (!banded)
+    return { fill: side === "buy" ? palette.main : palette.page, stroke: palette.main, strokeWidth: 1.25 };
+  return {
+    stroke: side === "buy" ? palette.second : palette.edge,
+    strokeWidth: 6,
+    strokeLinecap: "butt",
+    strokeDasharray: [TICK_WIDTH, 2.5],
+  };
+}
+
 /** One path for all of a side's trades: pointers on the line when they are few, or else a band at `bandY`. */
 export function marksPath(
   indexes: readonly number[],
@@ -39,7 +54,7 @@ export function marksPath(
       indexes.map((index) => xs[index]!),
       BAND_GAP,
     )
-      .map(([from, to]) => `M${from.toFixed(1)},${bandY}H${(to + 0.1).toFixed(1)}`)
+      .map(([from, to]) => `M${from.toFixed(1)},${bandY}H${(to + TICK_WIDTH).toFixed(1)}`)
       .join("");
   }
   let path = "";

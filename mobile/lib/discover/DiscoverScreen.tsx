@@ -17,6 +17,7 @@ import { InstrumentRow } from "@/lib/instrument/InstrumentRow";
 import { WatchPrices } from "@/lib/instrument/livePrices";
 import { RowKey } from "@/lib/instrument/RowKey";
 import { useInstrumentStrings } from "@/lib/instrument/strings";
+import { useRoom } from "@/lib/instrument/useRoom";
 import { useSession } from "@/lib/session/useSession";
 import { space } from "@/lib/theme";
 import { ChoiceChips } from "./ChoiceChips";
@@ -30,6 +31,7 @@ const OTHER_TAB_SIZE = 10;
 export function DiscoverScreen(): ReactNode {
   const t = useDiscoverStrings();
   const tab: DiscoverTab = useLocalSearchParams().tab === "shares" ? "shares" : "funds";
+  const { cramped } = useRoom();
   const otherTab = tab === "funds" ? "shares" : "funds";
   const [typed, setTyped] = useState("");
   const q = searchTermOf(typed);
@@ -77,7 +79,11 @@ export function DiscoverScreen(): ReactNode {
           value={tab}
           onChange={(next) => router.setParams({ tab: next })}
         />
-        <SearchField label={t("search")} placeholder={t(`search.${tab}`)} onSearch={setTyped} />
+        <SearchField
+          label={t("search")}
+          placeholder={cramped ? undefined : t(`search.${tab}`)}
+          onSearch={setTyped}
+        />
       </View>
       <PagedList
         testID="results"

@@ -7,6 +7,7 @@ import { PagedList } from "@/lib/components/PagedList";
 import { SearchField } from "@/lib/components/SearchField";
 import { InstrumentRow } from "@/lib/instrument/InstrumentRow";
 import { RowKey } from "@/lib/instrument/RowKey";
+import { useRoom } from "@/lib/instrument/useRoom";
 import { space } from "@/lib/theme";
 import { searchTermOf } from "./choices";
 import { useDiscoverStrings } from "./strings";
@@ -20,6 +21,7 @@ interface FundPickerProps {
 /** A searchable list of funds, for a `Screen` with `scroll={false}`. */
 export function FundPicker({ onPick, picked }: FundPickerProps): ReactNode {
   const t = useDiscoverStrings();
+  const { cramped } = useRoom();
   const [typed, setTyped] = useState("");
   const q = searchTermOf(typed);
   const funds = usePagedApi(
@@ -30,7 +32,11 @@ export function FundPicker({ onPick, picked }: FundPickerProps): ReactNode {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t("search")} placeholder={t("search.funds")} onSearch={setTyped} />
+        <SearchField
+          label={t("search")}
+          placeholder={cramped ? undefined : t("search.funds")}
+          onSearch={setTyped}
+        />
       </View>
       <PagedList
         query={funds}

@@ -1,5 +1,7 @@
 import type { FundFacts, InstrumentDetail } from "@kotsubu/core/api/market";
+import { addMonths } from "@kotsubu/core/calendar/day";
 import { type ReactNode, useState } from "react";
+import { useService } from "@/lib/api/useService";
 import { ListRow } from "@/lib/components/ListRow";
 import { Section } from "@/lib/components/Section";
 import { ValueRow } from "@/lib/components/ValueRow";
@@ -22,6 +24,8 @@ export function FundGuide({ detail, fund }: { detail: InstrumentDetail; fund: Fu
   const valueYen = useOwnPosition(detail.code)?.valueYen;
   const [reading, setReading] = useState(false);
   const { region, assetKind, trustFeePct, priceLag, comingClosedDays } = fund;
+  const yearAhead = addMonths(useService().today, 12);
+  const closedDays = comingClosedDays.filter((day) => day <= yearAhead);
   const tags = [region && themes(`region.${region}`), assetKind && themes(`kind.${assetKind}`)].filter(
     (tag) => tag !== null,
   );
@@ -58,8 +62,8 @@ export function FundGuide({ detail, fund }: { detail: InstrumentDetail; fund: Fu
         />
         <ValueRow
           label={t("closedDays")}
-          value={comingClosedDays.map(dates.shortDay).join(" · ") || t("noClosedDays")}
-          note={comingClosedDays.length > 0 ? t("closedDaysNote") : undefined}
+          value={closedDays.map(dates.day).join(" · ") || t("noClosedDays")}
+          note={closedDays.length > 0 ? t("closedDaysNote") : undefined}
         />
         <ListRow
           icon="file-text"

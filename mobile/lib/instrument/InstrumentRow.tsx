@@ -29,7 +29,6 @@ interface InstrumentRowProps {
 }
 
 const ROOM_FOR_CHART = 350;
-const ROOM_FOR_TILE = 260;
 
 export const InstrumentRow = memo(function InstrumentRow({
   instrument,
@@ -41,7 +40,7 @@ export const InstrumentRow = memo(function InstrumentRow({
 }: InstrumentRowProps): ReactNode {
   const t = useInstrumentStrings();
   const nameOf = useInstrumentName();
-  const { textRoom } = useRoom();
+  const { textRoom, cramped } = useRoom();
   const { code, fund, series } = instrument;
   const facts = [
     fund?.riskLevel ? t("riskOf", { level: fund.riskLevel }) : "",
@@ -53,7 +52,7 @@ export const InstrumentRow = memo(function InstrumentRow({
       return (
         <Icon name={checked ? "check-square" : "square"} size={22} tone={checked ? "accent" : "quiet"} />
       );
-    if (rank === undefined) return textRoom >= ROOM_FOR_TILE && <InstrumentTile instrument={instrument} />;
+    if (rank === undefined) return !cramped && <InstrumentTile instrument={instrument} />;
     return (
       <Text
         variant="lead"
@@ -77,7 +76,7 @@ export const InstrumentRow = memo(function InstrumentRow({
       subtitle={note ?? (facts.join(" · ") || code)}
       left={lead()}
       right={
-        <View style={styles.figures}>
+        <View style={[styles.figures, cramped && styles.ownLine]}>
           {textRoom >= ROOM_FOR_CHART && <MiniChart values={series} width={48} />}
           <RowPrice instrument={instrument} />
         </View>
@@ -110,5 +109,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 73 },
   rank: { minWidth: 28 },
   figures: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },
+  // Too wide to sit beside the name, which gets the whole of its line.
+  ownLine: { minWidth: 200, justifyContent: "flex-end" },
   price: { minWidth: 68, flexShrink: 1, alignItems: "flex-end", gap: 2 },
 });
