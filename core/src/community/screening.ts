@@ -13,6 +13,10 @@ const QUOTED = /「[^」]*」|『[^』]*』|"[^"]*"|“[^”]*”/g;
 function invites(sentences: string[]): boolean {
   return sentences.some((sentence, index) => {
     if (phrases.INVITATION.test(sentence)) return true;
+    if (!phrases.OWN_LIFE.test(sentence)) {
+      if (phrases.LURING_APP.test(sentence) && !phrases.QUESTION.test(sentence)) return true;
+      if (phrases.EVERYDAY_APP.test(sentence) && phrases.ADDRESSING.test(sentence)) return true;
+    }
     const nearby = sentences.slice(Math.max(0, index - 1), index + 2);
     return phrases.CHANNEL.test(sentence) && nearby.some((other) => phrases.BECKONING.test(other));
   });
@@ -23,6 +27,7 @@ function promises(sentence: string): boolean {
   const claim = phrases.PROMISE.exec(sentence);
   if (!claim || phrases.QUESTION.test(sentence)) return false;
   const before = sentence.slice(0, claim.index).split(CLAUSE_END).at(-1)!;
+  if (phrases.DENIAL_WITHIN.test(claim[0])) return false;
   const after = sentence.slice(claim.index + claim[0].length);
   if (!phrases.DENIAL_BEFORE.test(before) && !phrases.DENIAL_AFTER.test(after)) return true;
   return promises(after.split(CLAUSE_END).slice(1).join(","));

@@ -16,20 +16,17 @@ export function searchValues(typed: string): [string, string[]] {
 
 /**
  * Goes through the index shelf by shelf from the cursor, and stops at a full page. `searchValues` are the
- * parameters from number `first`. `offset 0` keeps the planner from reading a shelf in any other way.
+ * parameters from number `first`. `+ 0` keeps the planner from walking every post in order instead.
  */
 export function searchSql(condition: string, first: number): string {
   return `
     select found.position
-    from generate_series(least($2::bigint, (select max(position) from posts)) >> 14, 0, -1) as shelf
+    from generate_series(least($2::bigint, (select max(position) from posts)) >> 13, 0, -1) as shelf
     cross join lateral (
-      select f.position from (
-        select position, author_id, listed, kind, answered, code, search_text from posts
-        where listed and search_keys(position >> 14, search_text) @> search_keys(shelf, $${first})
-        order by position + 0 desc offset 0
-      ) f
-      where f.position < $2 and f.search_text like all($${first + 1}) and ${condition}
-      limit $3
+      select f.position from posts f
+      where search_keys(f.position >> 13, f.search_text) @> search_keys(shelf, $${first})
+        and f.search_text like all($${first + 1}) and f.position + 0 < $2 and ${condition}
+      order by f.position + 0 desc limit $3
     ) found
     limit $3`;
 }

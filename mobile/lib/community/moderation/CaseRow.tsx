@@ -89,7 +89,7 @@ export function CaseRow({ item, onSuspend }: { item: Case; onSuspend: (member: P
         <RulingButton action={`hide_${target}`} id={id} name={name} />
         <RulingButton action={`restore_${target}`} id={id} name={name} revision={item.revision} />
         {!item.suspended && (
-          <Button compact kind="quiet" label={t("suspend")} onPress={() => onSuspend(member)} />
+          <Button compact kind="outline" label={t("suspend")} onPress={() => onSuspend(member)} />
         )}
       </View>
     </View>

@@ -98,7 +98,7 @@ function Conversation({ post }: { post: Post }): ReactNode {
       {!post.private && (
         <Text role="heading" aria-level={2} variant="label" weight="700" style={styles.heading}>
           {t(post.kind === "question" ? "answersHeading" : "repliesHeading") +
-            (post.replyCount > 0 ? ` ${post.replyCount}` : "")}
+            (post.replyCount > 0 ? ` · ${post.replyCount}` : "")}
         </Text>
       )}
     </>
