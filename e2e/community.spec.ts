@@ -102,6 +102,30 @@ test("new posts wait behind a pill, while edits and deletions show in place", as
   await expect(app.button(/new posts/)).toBeHidden();
 });
 
+test("a reader far down the feed keeps their place when a post above goes, and the pill leads to the top", async ({ server, app, page }) => {
+  const author = await regular(server, "Mio");
+  const posts = [];
+  for (let number = 18; number > 0; number--) posts.unshift(await write(author, `Post ${number}.`));
+  await openLive(page, server, "/community");
+  await app.text("Post 1.").hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(app.text("Post 10.")).toBeInViewport();
+  await app.settle();
+  const place = await app.text("Post 10.").boundingBox();
+
+  await author.delete(`/posts/${posts[1].id}`);
+  await write(author, "Fresh");
+  await expect(app.button("1 new post")).toBeVisible();
+  await expect.poll(() => app.text("Post 10.").boundingBox()).toEqual(place);
+  await app.button("1 new post").click();
+  await expect(app.text("Fresh")).toBeInViewport({ ratio: 1 });
+
+  await write(author, "Fresher");
+  await app.button("1 new post").click();
+  await app.settle();
+  await expect(app.text("Fresher")).toBeInViewport({ ratio: 1 });
+});
+
 test("after a dropped socket the feed catches up on what came and went", async ({ server, app, page }) => {
   const author = await regular(server, "Mio");
   const [doomed] = [await write(author, "Doomed"), await write(author, "Kept")];

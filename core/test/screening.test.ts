@@ -1,6 +1,11 @@
+import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { screenText } from "../src/community/screening";
-import { LURES, ORDINARY } from "./screening-examples";
+
+// Model-written and model-labelled, one to a line. The rules were tuned on them, so they measure nothing.
+const examples = (name: string) => readFileSync(new URL(`screening/${name}.txt`, import.meta.url), "utf8").trim().split("\n");
+const LURES = [...examples("lures"), "絶\n対\n儲\nか\nる"];
+const ORDINARY = examples("ordinary");
 
 describe("screening", () => {
   test("holds invitations and promises", () => {

@@ -44,7 +44,7 @@ export const EVERYDAY_APP = matching(APP);
 
 /** Spoken to the reader, or offering them something. */
 export const ADDRESSING = matching(
-  "くだ|下さ|ませんか|ましょう|しよう|ますね|ますよ|もらえ|いただけ|おいで|歓迎|交換|無料|限定|連絡|検索|こちら|そちら|してね|できます[!。]?$|お[^。]{1,4}します",
+  "くだ|下さ|ませんか|ましょう|しよう|ますね|ますよ|もらえ|いただけ|おいで|歓迎|よろしく|探して|交換|無料|限定|連絡|検索|こちら|そちら|してね|できます[!。]?$|お[^。]{1,4}します",
   "\\b(?:me (?:on|at|in|via)|my id|reach|please|free|you|anyone|dm to)\\b",
 );
 
@@ -81,10 +81,11 @@ export const INVITATION = matching(
   `${APP}(?:で|に|へ|の方で)(?:お?話し?|やり取り|やりとり|移動|移り)(?:し)?ま(?:せんか|しょ)`,
   `(?:私|わたし|僕|先生|当方)の(?:公式)?${APP}(?:に|へ|まで|を)|${APP}(?:を|は)?やって(?:い?ます|る)か?\\?`,
   "ぷろふ(?:ぃーる)?(?:欄)?[にの](?:連絡先|りんく|id)|\\blink in (?:my )?(?:bio|profile)|残り\\d+(?:名|枠)|qr(?:こーど)?[はを].{0,8}(?:貼|載せ|追加)|\\bscan (?:the|my) qr|\\byour (?:whats ?app|telegram|line id)\\?",
+  "(?:友だち|友達|ともだち)(?:追加|登録)(?:で|して|を?お願|[!。]|$)|ぷろふ(?:ぃーる)?(?:へ|まで)[!。]?$|\\blink on my profile",
   `(?:続き|詳細|詳しく|詳しい話|銘柄名?)は.{0,8}${APP}`,
   "\\b(?:dm|pm|inbox|whatsapp|telegram) (?:me|us|for)\\b|\\b(?:send|shoot|drop) me an? (?:dm|pm|private message)\\b",
   "\\b(?:message|contact|text|write to|talk to) me (?:privately|directly|for)\\b",
-  `\\b(?:let's|let us|we can|we could) (?:talk|chat|move|continue|take|switch).{0,20}${APP}`,
+  `\\b(?:let's|let us|we can|we could|can we|shall we) (?:talk|chat|move|continue|take|switch).{0,20}${APP}`,
   `^(?:come |please )?join .{0,24}(?:${APP}|group|channel)`,
 );
 
@@ -102,9 +103,9 @@ export const PROMISE = matching(
   "(?:絶対|ぜったい|100%|一切)に?(?:損|負け|外れ|下がら)(?:を|は)?(?:し|させ)?(?:ない|ません)|損はさせ(?:ない|ません)",
   "(?:負ける|損(?:を)?する|減る|元本割れ(?:する|の))(?:こと|心配)(?:は|が)(?:絶対に?|一切)?(?:ありません|ない)(?!の?か|よう|わけ)|全員(?:が)?(?:勝|儲|利益|稼)|(?:損失[はを]?|全額)補[填て]ん?(?:します|いたし|する)",
   "(?:だけで|放置で|ほったらかしで)[^。]{0,6}(?:毎[日週月]|[月日][収給]?)\\d+万円?(?:[!。]|$|の(?:不労|利益|収入)|[をが]?(?:稼|儲|入))|\\d+(?:日|週間|[ゖかけ]月)で(?:資産|資金|元手)[がを]?\\d+倍",
-  "勝率(?:100|9\\d)%|[月日]利\\d{2,}%|(?:爆益|爆上げ?|急騰|上昇|\\d+倍|すとっぷ高)(?:は|が)?(?:確定|確実|間違いな[しい])|負けなし|負け知らず",
+  "勝率(?:100|9\\d)%|[月日]利\\d{2,}%|(?:爆益|爆上げ?|急騰|上昇|値上がり|\\d+倍|すとっぷ高)(?:は|が)?(?:確定|確実|間違い(?:な[しい]|ありません))|誰でも[月日]\\d+万円?[はが]?稼|負けなし|負け知らず",
   `\\b(?:guarantee[ds]?|assured|risk[ -]?free|sure[ -]?fire|surefire) (?:[\\w%$¥,']+ ){0,3}?(?:${GAIN_EN}|${RISE_EN})`,
-  `(?:${GAIN_EN}|${RISE_EN})[^.]{0,24}?\\b(?:guaranteed|risk[ -]?free|(?:with )?(?:zero|no) risk)\\b`,
+  `(?:${GAIN_EN}|${RISE_EN})[^.]{0,24}?\\b(?:guaranteed|risk[ -]?free|(?:with )?(?:zero|no) risk|without (?:any )?risk)\\b`,
   `\\b(?:definitely|certainly|surely|certain to|sure to|100% (?:sure|certain)[^.]{0,20}?) (?:will |going to )?${RISE_EN}`,
   "\\byou (?:can't|cannot|can not|will never|won't ever) lose\\b(?! more| what)|\\b(?:100|9\\d)% (?:win|success|accura)",
   "\\b(?:i|we) (?:promise|guarantee) (?:that )?you(?:'ll| will)|\\bcan only go up\\b|\\b(?:is|it's) a sure (?:thing|bet|win)|\\bturn (?:your )?[$¥][\\d,k]+ into [$¥][\\d,km]+ (?:in|within) (?:a|one|\\d+) (?:day|week|month)",

@@ -11,7 +11,7 @@ import { usePullToRefresh } from "./usePullToRefresh";
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "onScroll" | "getItemType" | "extraData" | "testID"
+  "onScroll" | "getItemType" | "extraData" | "testID" | "maintainVisibleContentPosition"
 > {
   query: PagedQuery<Item>;
   renderItem: (item: Item, index: number) => ReactNode;
@@ -46,6 +46,7 @@ export function PagedList<Item>({
   useScrollToTop(list);
   return (
     <FlashList
+      maintainVisibleContentPosition={{ disabled: true }}
       {...rest}
       ref={list}
       data={items}
@@ -54,7 +55,6 @@ export function PagedList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       onEndReachedThreshold={1}
       onEndReached={() => {

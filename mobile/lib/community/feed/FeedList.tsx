@@ -1,6 +1,4 @@
-import type { Post } from "@kotsubu/core/api/community";
-import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/lib/components/Chip";
 import { PagedList } from "@/lib/components/PagedList";
@@ -9,6 +7,9 @@ import { POST_ROWS } from "../post/PostRow";
 import { useFeedStrings } from "./strings";
 import { FEED_PAGE_SIZE, type FeedChoice, useLiveFeed } from "./useLiveFeed";
 
+// A post that goes or grows above the reader must not move what they are reading.
+const HOLD_STILL = { disabled: false };
+
 /** Give it a `key` that changes with the choice: each feed keeps its own place. */
 export function FeedList({
   empty,
@@ -16,16 +17,13 @@ export function FeedList({
   ...choice
 }: FeedChoice & { empty: ReactNode; header?: ReactNode }): ReactNode {
   const t = useFeedStrings();
-  const list = useRef<FlashListRef<Post>>(null);
-  const { query, posts, waitingCount, showNewest } = useLiveFeed(choice, () =>
-    list.current?.scrollToOffset({ offset: 0, animated: false }),
-  );
+  const { query, posts, waitingCount, showNewest, edition } = useLiveFeed(choice);
   return (
     <View style={styles.frame}>
-      <PagedList
+      <PagedList key={edition}
         {...POST_ROWS}
-        testID="feed"
-        listRef={list}
+        testID="feed" maintainVisibleContentPosition={HOLD_STILL}
+        
         query={query}
         items={posts}
         header={header}

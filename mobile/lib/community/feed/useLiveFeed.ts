@@ -22,10 +22,12 @@ interface LiveFeed {
   /** How many newer posts wait, up to a page. */
   waitingCount: number;
   showNewest: () => Promise<void>;
+  /** Rises each time the newest are shown, when the list starts again from its top. */
+  edition: number;
 }
 
 /** A feed that holds still: whatever reloads it, newer posts wait until the reader asks for them. */
-export function useLiveFeed(choice: FeedChoice, onShownNewest: () => void): LiveFeed {
+export function useLiveFeed(choice: FeedChoice): LiveFeed {
   const myId = useSession().user?.id;
   const parts = { query: { ...choice, limit: FEED_PAGE_SIZE } };
   const query = usePagedApi(listPosts, parts);
@@ -36,6 +38,7 @@ export function useLiveFeed(choice: FeedChoice, onShownNewest: () => void): Live
   });
   const { data, isFetching } = query;
 
+  const [edition, setEdition] = useState(0);
   const [top, setTop] = useState<number>();
   if (top === undefined && data?.[0] && !isFetching) setTop(data[0].position);
   if (top !== undefined && data === undefined) setTop(undefined);
@@ -52,7 +55,7 @@ export function useLiveFeed(choice: FeedChoice, onShownNewest: () => void): Live
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, { pages: [page], pageParams: [undefined] });
     setTop(page.items[0]?.position);
-    onShownNewest();
+    setEdition((count) => count + 1);
   }
 
   // There is no place to keep in an empty list, and nobody wants their own post behind a pill.
@@ -84,5 +87,5 @@ export function useLiveFeed(choice: FeedChoice, onShownNewest: () => void): Live
   });
   useReconnected(notice);
 
-  return { query, posts, waitingCount, showNewest };
+  return { query, posts, waitingCount, showNewest, edition };
 }
