@@ -102,7 +102,11 @@ test("new posts wait behind a pill, while edits and deletions show in place", as
   await expect(app.button(/new posts/)).toBeHidden();
 });
 
-test("a reader far down the feed keeps their place when a post above goes, and the pill leads to the top", async ({ server, app, page }) => {
+test("a reader far down the feed keeps their place when a post above goes, and the pill leads to the top", async ({
+  server,
+  app,
+  page,
+}) => {
   const author = await regular(server, "Mio");
   const posts = [];
   for (let number = 18; number > 0; number--) posts.unshift(await write(author, `Post ${number}.`));
@@ -213,6 +217,57 @@ test("blocking and muting clear the feed, and are undone from the list", async (
   await expect(app.text("Pestering")).toBeVisible();
 });
 
+test("a moderator suspends a lurer, whose posts go at once, and reinstates them from the log", async ({
+  server,
+  app,
+  page,
+  browser,
+}) => {
+  const lurer = await regular(server, "Sensei");
+  await write(lurer, "Good morning");
+  await write(lurer, "必ず儲かる。LINE追加してね");
+  await (
+    await regular(server, "Wary")
+  ).post(`/users/${lurer.userId}/reports`, { reason: "scam", note: "Poses as staff" });
+  const visitor = await otherPhone(browser, server, "/community");
+  await expect(visitor.text("Good morning")).toBeVisible();
+  await openLive(page, server, "/community", await regular(server, "Staff", { role: "moderator" }));
+  await app.button("Moderator queue").click();
+  await expect(app.text("Held automatically: invitation or contact details")).toBeVisible();
+  await app.button("Hide").click();
+  await expect(app.text("Nothing is waiting")).toBeVisible();
+  await app.tab("Profiles").click();
+  await expect(app.text("Invitation or promise of profit: Poses as staff")).toBeVisible();
+  await app.button("Suspend").click();
+  await app.dialogButton("Suspend").click();
+  await expect(visitor.text("Good morning")).toBeHidden();
+
+  await app.tab("Log").click();
+  await app.button("Reinstate").click();
+  await expect(visitor.text("Good morning")).toBeVisible();
+  await visitor.page.close();
+});
+
+test("the reading screens pass axe and fit a small phone, with the longest name and a long unbroken word", async ({
+  server,
+  app,
+}) => {
+  const me = await regular(server, "Ｗ".repeat(20));
+  const post = await write(me, "w".repeat(1000));
+  await reply(me, post, "あ".repeat(300));
+  for (const [path, text] of [
+    ["/community", "Read more"],
+    [`/profile/${me.userId}`, "Edit profile"],
+    [`/post/${post.id}`, "Replies · 1"],
+    ["/community/search", "Search posts"],
+    ["/community/terms", "Contact the operator"],
+  ]) {
+    await app.open(path, { as: me });
+    await expect(app.text(text)).toBeVisible();
+    await app.checkScreen(`long-${path.split("/")[1]}-${text}`);
+  }
+});
+
 test("text stays text in the feed, a profile and search", async ({ server, app, page }) => {
   const body = `<img src=x onerror="document.title='run'"> https://example.com {{count}} $t(write)`;
   const author = await regular(server, "<b>{{name}}</b>");
@@ -223,7 +278,7 @@ test("text stays text in the feed, a profile and search", async ({ server, app, 
     await expect(app.text(body)).toBeVisible();
     await expect(page.getByRole("article").getByText("<b>{{name}}</b>")).toBeVisible();
     await expect(page.getByRole("article").locator("img, a, b")).toHaveCount(0);
-    await expect(app.text("Posts are members' own views, not investment advice.")).toBeInViewport();
+    await expect(app.text("Posts are not investment advice.")).toBeInViewport();
   }
 });
 

@@ -3,7 +3,10 @@ import { describe, expect, test } from "vitest";
 import { screenText } from "../src/community/screening";
 
 // Model-written and model-labelled, one to a line. The rules were tuned on them, so they measure nothing.
-const examples = (name: string) => readFileSync(new URL(`screening/${name}.txt`, import.meta.url), "utf8").trim().split("\n");
+const examples = (name: string) =>
+  readFileSync(new URL(`screening/${name}.txt`, import.meta.url), "utf8")
+    .trim()
+    .split("\n");
 const LURES = [...examples("lures"), "絶\n対\n儲\nか\nる"];
 const ORDINARY = examples("ordinary");
 

@@ -50,6 +50,9 @@ const LogEntrySchema = z.object({
   targetId: z.uuid().describe("The post or member"),
   memberName: z.string(),
   text: z.string().nullable(),
+  hiddenPost: PostSchema.pick({ body: true, revision: true })
+    .nullable()
+    .describe("As it is now, if still hidden"),
   inForce: z.boolean().describe("What this hid or suspended is still so"),
   createdAt: InstantSchema,
 });

@@ -53,3 +53,16 @@ export async function notifyOfReply(work: Work, reply: PostRow, opening: PostRow
     .execute();
   await notify(work, [...new Set(earlier.map(({ authorId }) => authorId))], "replied", cause);
 }
+
+/** The inbox leaves out a reply that has gone; this has those who were told of it look again. */
+export async function withdrawNoticesOf({ trx, news }: Work, reply: PostRow): Promise<void> {
+  const told = await trx
+    .selectFrom("inbox")
+    .select("userId")
+    .where((row) => row.and({ actorId: reply.authorId, postId: reply.id }))
+    .execute();
+  news.tell(
+    told.map(({ userId }) => userId),
+    { type: "inbox.changed" },
+  );
+}

@@ -3,7 +3,7 @@ import type { Updateable } from "kysely";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 import type { Work } from "./news";
-import { notify, notifyOfReply } from "./notices";
+import { notify, notifyOfReply, withdrawNoticesOf } from "./notices";
 import type { CommunityTables, PostRow } from "./tables";
 import { inPublic, reachable, suspended } from "./visibility";
 
@@ -53,7 +53,7 @@ export async function recountAnswersBy(trx: Db, authorId: string): Promise<void>
 async function settleConversation(work: Work, reply: PostRow, isNowPublic: boolean): Promise<void> {
   const opening = await lockPost(work.trx, reply.parentId!);
   await runPrepared(work.trx, ANSWERED_SQL, [[opening.id]]);
-  if (isNowPublic) await notifyOfReply(work, reply, opening);
+  await (isNowPublic ? notifyOfReply(work, reply, opening) : withdrawNoticesOf(work, reply));
 }
 
 export async function announceNewPost(work: Work, post: PostRow): Promise<void> {

@@ -83,8 +83,9 @@ export async function readQueuedProfiles(db: Db, page: PositionPage): Promise<Pa
 const LOG_SQL = `
   select l.id, l.action, l.target_id, l.text, l.created_at,
     moderator.display_name as moderator_name, member.display_name as member_name,
+    case when p.id is not null then json_build_object('body', p.body, 'revision', p.revision) end as hidden_post,
     coalesce(case l.action
-      when 'hide_post' then (select status = 'hidden' from posts where id = l.target_id)
+      when 'hide_post' then p.id is not null
       when 'hide_profile' then s.profile_hidden
       when 'suspend' then s.suspended
     end, false) as in_force
@@ -92,6 +93,7 @@ const LOG_SQL = `
   join users member on member.id = l.member_id
   left join users moderator on moderator.id = l.moderator_id
   left join standings s on s.user_id = l.member_id
+  left join posts p on l.action = 'hide_post' and p.id = l.target_id and p.status = 'hidden'
   order by l.id desc`;
 
 export async function readLog(db: Db, page: PositionPage): Promise<Page<LogEntry>> {

@@ -112,6 +112,12 @@ test("a suspended member cannot write but can still invest, and every action is 
   const [member, other] = await newMembers(server, 2);
   const post = await write(member, "Before");
   await rule(post, "hide");
+  await member.patch(`/posts/${post.id}`, { body: "Reworded" });
+  expect((await moderator.get("/moderation/log")).items[0]).toMatchObject({
+    text: "Before",
+    hiddenPost: { body: "Reworded", revision: 1 },
+    inForce: true,
+  });
   await rule(post, "restore");
   await moderator.post(`/moderation/users/${member.userId}/suspend`);
   await expect(write(member, "During")).rejects.toThrow("suspended");

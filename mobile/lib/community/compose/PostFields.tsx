@@ -2,7 +2,7 @@ import type { Post } from "@kotsubu/core/api/community";
 import { POST_KINDS, type PostKind } from "@kotsubu/core/community/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Segments } from "@/lib/components/Segments";
+import { Chips } from "@/lib/components/Chips";
 import { space, usePalette } from "@/lib/theme";
 import { usePostStrings } from "../post/strings";
 import { BodyCounter, BodyInput } from "./BodyField";
@@ -22,7 +22,8 @@ export function PostFields({ kind, body, onKind, onBody }: PostFieldsProps): Rea
   return (
     <View style={[styles.fields, { borderColor: usePalette().hairline }]}>
       {onKind && kind !== "reply" && (
-        <Segments
+        <Chips
+          wrap
           label={t("kind")}
           options={POST_KINDS.map((value) => ({ value, label: postStrings(`kind.${value}`) }))}
           value={kind}

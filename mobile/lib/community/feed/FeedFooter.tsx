@@ -21,7 +21,7 @@ export function FeedFooter({ writeAt, children }: { writeAt?: Href; children?: R
           style={styles.notice}
         >
           <Icon name="info" size={14} tone="quiet" />
-          <Text variant="micro" weight="500" tone="quiet" maxScale={1.3} style={styles.words}>
+          <Text variant="caption" tone="quiet" maxScale={1.15} style={styles.words}>
             {t("notAdvice")}
           </Text>
         </Touch>

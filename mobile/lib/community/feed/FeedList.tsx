@@ -20,10 +20,12 @@ export function FeedList({
   const { query, posts, waitingCount, showNewest, edition } = useLiveFeed(choice);
   return (
     <View style={styles.frame}>
-      <PagedList key={edition}
+      <PagedList
+        key={edition}
         {...POST_ROWS}
-        testID="feed" maintainVisibleContentPosition={HOLD_STILL}
-        
+        testID="feed"
+        maintainVisibleContentPosition={HOLD_STILL}
+
         query={query}
         items={posts}
         header={header}

@@ -1,12 +1,11 @@
 import { type CommunityMessage, getPost, listPosts, listReplies } from "@kotsubu/core/api/community";
-import { listInbox } from "@kotsubu/core/api/inbox";
 import { listModerationLog, listQueuedPosts, listQueuedProfiles } from "@kotsubu/core/api/moderation";
 import { getProfile, listFollowers, listMemberPosts } from "@kotsubu/core/api/people";
 import type { Endpoint } from "@kotsubu/core/api/endpoint";
 import { queryClient, queryKeyOf, refresh } from "@/lib/api/cache";
 import { useLiveEvent } from "@/lib/live/hooks";
 import { useSession } from "@/lib/session/useSession";
-import { changeCachedPosts, reloadCachedPost, replaceCachedPost } from "./postCache";
+import { cacheMentions, changeCachedPosts, reloadCachedPost, replaceCachedPost } from "./postCache";
 
 type PostMessage = Extract<CommunityMessage, { id: string }>;
 
@@ -32,7 +31,6 @@ export function KeepPostsFresh(): null {
     if (message.type === "post.hidden" && message.authorId === myId) return void refresh();
     replaceCachedPost(message.id, null);
     refreshAround(message);
-    if (message.parentId !== null) void refresh(listInbox);
   }
 
   useLiveEvent("post.created", refreshAround);
@@ -47,6 +45,8 @@ export function KeepPostsFresh(): null {
   useLiveEvent("followers.changed", ({ userId }) => refreshAbout(userId, getProfile, listFollowers));
   useLiveEvent("member.changed", () => void refresh());
   useLiveEvent("member.removed", ({ userId }) => {
+    // Every phone hears this, so only those that hold something of the member reload.
+    if (!cacheMentions(userId)) return;
     if (userId !== myId) changeCachedPosts((post) => (post.authorId === userId ? null : post));
     void refresh();
   });

@@ -57,3 +57,10 @@ export async function reloadCachedPost(id: string): Promise<void> {
     if (error instanceof ApiError && error.status === 404) replaceCachedPost(id, null);
   }
 }
+
+export function cacheMentions(id: string): boolean {
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .some(({ state }) => JSON.stringify(state.data ?? null).includes(id));
+}

@@ -26,7 +26,7 @@ export function LogList(): ReactNode {
 function LogRow({ entry }: { entry: LogEntry }): ReactNode {
   const t = useModerationStrings();
   const dates = useDates();
-  const { action, moderatorName } = entry;
+  const { action, moderatorName, hiddenPost } = entry;
   const name = entry.memberName || t("formerMember");
   const undo =
     action === "suspend" ? "reinstate" : action === "hide_post" ? "restore_post" : "restore_profile";
@@ -39,9 +39,12 @@ function LogRow({ entry }: { entry: LogEntry }): ReactNode {
         </Text>
       </View>
       {entry.text ? <Quote text={entry.text} /> : null}
+      {hiddenPost && hiddenPost.body !== entry.text && (
+        <Quote label={t("asItIsNow")} text={hiddenPost.body} />
+      )}
       {entry.inForce && (
         <View key={entry.id} style={styles.undo}>
-          <RulingButton action={undo} id={entry.targetId} name={name} />
+          <RulingButton action={undo} id={entry.targetId} name={name} revision={hiddenPost?.revision} />
         </View>
       )}
     </View>

@@ -32,7 +32,7 @@ export function RulingButton({ action, id, name, revision }: RulingButtonProps):
     onSuccess: () => showToast(t(`did.${action}`, { name })),
     onError(error) {
       showToast(errorText(error));
-      void refresh(api.listQueuedPosts);
+      void refresh(api.listQueuedPosts, api.listModerationLog);
     },
   });
   return (

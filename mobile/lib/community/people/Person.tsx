@@ -29,7 +29,11 @@ export function PersonName({ person, variant = "label" }: { person: Person; vari
       >
         {nameOf(person)}
       </Text>
-      {person.sample && <Tag label={t("sample")} />}
+      {person.sample && (
+        <View>
+          <Tag label={t("sample")} />
+        </View>
+      )}
     </View>
   );
 }

@@ -61,7 +61,7 @@ function useCardLines(card: Attachment, { class: assetClass }: InstrumentTag): s
     };
     return [
       t(`plan.${card.frequency}`),
-      t("planRuns", { day, count: card.runCount }),
+      t("planRuns", { day, count: card.runCount, runs: numberText(card.runCount) }),
       ...(sums ? [t("planAmounts", sums)] : []),
     ];
   }

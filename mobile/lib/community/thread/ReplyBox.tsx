@@ -17,8 +17,6 @@ import { useDraft } from "../compose/useDraft";
 import { usePostStrings } from "../post/strings";
 import { useConsent } from "../safety/useConsent";
 
-const OPEN_HEIGHT = 96;
-
 export function ReplyBox({ postId, onSent }: { postId: string; onSent: () => void }): ReactNode {
   const t = usePostStrings();
   const composeStrings = useComposeStrings();
@@ -54,7 +52,8 @@ export function ReplyBox({ postId, onSent }: { postId: string; onSent: () => voi
           <BodyInput
             variant="body"
             label={t("yourReply")}
-            placeholder={t("writeReply")}
+            placeholder={t("kind.reply")}
+            numberOfLines={draft.body ? 3 : 1}
             value={draft.body}
             onChangeText={(body) => change({ body })}
             onFocus={() => setFocused(true)}
@@ -62,7 +61,6 @@ export function ReplyBox({ postId, onSent }: { postId: string; onSent: () => voi
             style={[
               styles.input,
               {
-                height: draft.body ? OPEN_HEIGHT : size.target,
                 borderColor: focused ? palette.main : palette.edge,
               },
             ]}
@@ -88,6 +86,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: size.target,
+    maxHeight: 132,
     paddingHorizontal: space.md,
     paddingVertical: 9,
     borderWidth: 1,
