@@ -7,7 +7,7 @@ import { clientFor, OPERATOR_TOKEN } from "./client";
 const MAIN = join(import.meta.dirname, "../../../bin/kotsubu.js");
 
 /** The built program in a process of its own, which ends with the test at the latest. */
-function launch(args: string[], environment: object, nodeArgs: string[] = []) {
+export function launch(args: string[], environment: object, nodeArgs: string[] = []) {
   const child = spawn(process.execPath, [...nodeArgs, MAIN, ...args], {
     env: { PATH: process.env.PATH, ...environment },
   });

@@ -38,15 +38,16 @@ create table instruments (
 );
 create index on instruments (version);
 
+-- Instruments are never deleted, and a foreign key here would slow every import and tick.
 create table daily_prices (
-  code text not null references instruments,
+  code text not null,
   day date not null,
   price numeric(14, 4) not null check (price > 0),
   primary key (code, day)
 );
 
 create table ticks (
-  code text not null references instruments,
+  code text not null,
   at bigint not null,
   id bigint generated always as identity,
   price numeric(14, 4) not null check (price > 0),
