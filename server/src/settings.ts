@@ -2,6 +2,12 @@ import { join, resolve } from "node:path";
 import { z } from "zod";
 import { DATA_HOME } from "./paths";
 
+const MIN_OPERATOR_TOKEN_LENGTH = 16;
+
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|::1)$/.test(host);
+}
+
 const Count = z.coerce.number("use a whole number").int("use a whole number").min(1);
 
 const SettingsSchema = z
@@ -38,7 +44,17 @@ const SettingsSchema = z
   .refine((settings) => !settings.TLS_CERT_FILE === !settings.TLS_KEY_FILE, {
     path: ["TLS_CERT_FILE"],
     error: "set it together with TLS_KEY_FILE",
-  });
+  })
+  .refine(
+    ({ OPERATOR_TOKEN, HOST, TRUSTED_PROXY }) =>
+      !OPERATOR_TOKEN ||
+      OPERATOR_TOKEN.length >= MIN_OPERATOR_TOKEN_LENGTH ||
+      (isLoopback(HOST) && !TRUSTED_PROXY),
+    {
+      path: ["OPERATOR_TOKEN"],
+      error: `others can reach this server, so use at least ${MIN_OPERATOR_TOKEN_LENGTH} random characters`,
+    },
+  );
 export type Settings = z.infer<typeof SettingsSchema>;
 
 /** A setting left empty counts as not set. */

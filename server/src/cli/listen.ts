@@ -1,10 +1,13 @@
 import type { FastifyInstance } from "fastify";
+import { isLoopback } from "../settings";
 
 const SHUTDOWN_PATIENCE_MS = 20_000;
 
 /** Listens and gives the address. On SIGINT or SIGTERM, work in hand finishes before the database closes. */
 export async function listenUntilStopped(app: FastifyInstance): Promise<string> {
-  const { HOST: host, PORT: port } = app.context.settings;
+  const { HOST: host, PORT: port, TLS_CERT_FILE, TRUSTED_PROXY } = app.context.settings;
+  if (!isLoopback(host) && !TLS_CERT_FILE && !TRUSTED_PROXY)
+    app.log.warn("Serving plain HTTP to the network. For real members, set TLS_CERT_FILE or TRUSTED_PROXY.");
   let stopping = false;
 
   function stop(): void {

@@ -1,6 +1,6 @@
+import { HOUR_MS } from "@kotsubu/core/calendar/day";
 import type { FastifyInstance } from "fastify";
 import { forgetLapsedSignIns } from "../auth/sessions";
-import { forgetLapsedAttempts } from "../limits/strict";
 import { keepUp } from "./embedded/upkeep";
 
 function repeat(app: FastifyInstance, everyMs: number, chore: () => Promise<void>): void {
@@ -18,7 +18,10 @@ function repeat(app: FastifyInstance, everyMs: number, chore: () => Promise<void
 
 export function housekeeping(app: FastifyInstance): void {
   const { db, settings } = app.context;
-  repeat(app, 600_000, () => forgetLapsedAttempts(db));
+  repeat(app, HOUR_MS, async () => {
+    await db.deleteFrom("attempts").where("resetsAt", "<=", Date.now()).execute();
+    await db.deleteFrom("sessions").where("expiresAt", "<=", Date.now()).execute();
+  });
   repeat(app, 600_000, () => forgetLapsedSignIns(db));
   if (!settings.DATABASE_URL) repeat(app, 3_000, () => keepUp(db));
 }

@@ -2,8 +2,8 @@ import type { ServerMessage } from "@kotsubu/core/api/live";
 import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "../db/database";
 
-/** What servers tell each other. A feature adds its own topics by augmenting this interface. */
-export interface Topics {
+/** What servers tell each other. */
+interface Topics {
   /** For the sockets of these members. */
   members: { userIds: string[]; message: ServerMessage };
   /** For every socket; a `price` goes only to those that watch its code. */
@@ -14,6 +14,7 @@ export interface Topics {
   signedOut: { userId: string; tokenHash?: string };
   /** For this server alone: it lost touch for a while and may have missed events. */
   reconnected: null;
+  requestsCounted: { serverId: string; minute: number; caller: string; count: number };
   clock: { stoppedAt: number | null; offsetMs: number };
 }
 

@@ -3,6 +3,7 @@ import { Refusal } from "@kotsubu/core/refusal";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import helmet from "helmet";
 import type { Settings } from "../settings";
+import { auditRequests } from "./audit";
 import { answerError, answerUnreadable } from "./errors";
 import { checkInput, MAX_BODY_BYTES } from "./input";
 
@@ -54,6 +55,7 @@ export function createApp(settings: Settings): FastifyInstance {
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
     app.server.once("close", () => clearInterval(sweep));
   });
+  auditRequests(app);
   checkInput(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

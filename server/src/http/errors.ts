@@ -19,10 +19,10 @@ function refusalFor(error: FastifyError): Refusal {
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, values, body } = refusalFor(error);
-  const about = { method: request.method, route: request.routeOptions.url, userId: request.member?.id, code };
-  if (status >= 500) request.log.error({ ...about, err: error }, "Request failed");
-  if (status === 401 || status === 403) request.log.info(about, "Access refused");
+  const { status, values, body } = refusalFor(error);
+  const { method, routeOptions, member } = request;
+  if (status >= 500)
+    request.log.error({ method, route: routeOptions.url, userId: member?.id, err: error }, "Request failed");
   if (values?.retryAfterSeconds) reply.header("retry-after", values.retryAfterSeconds);
   reply.status(status).type("application/json").send(body);
 }

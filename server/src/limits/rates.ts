@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { MINUTE_MS } from "@kotsubu/core/calendar/day";
 import { LRUCache } from "lru-cache";
 import type { EventBus } from "../events/bus";
 import { tooManyRequests } from "./strict";
-
-declare module "../events/bus" {
-  interface Topics {
-    requestsCounted: { serverId: string; minute: number; caller: string; count: number };
-  }
-}
 
 interface Tally {
   minute: number;
@@ -15,7 +10,6 @@ interface Tally {
   elsewhere: number;
 }
 
-const MINUTE_MS = 60_000;
 const MAX_CALLERS = 100_000;
 const REPORTS_PER_LIMIT = 20;
 

@@ -36,7 +36,3 @@ export async function countAttempt(db: Db, { key, limit, windowMs }: StrictLimit
 export async function forgetAttempts(db: Db, key: string): Promise<void> {
   await db.deleteFrom("attempts").where("keyHash", "=", hash("sha256", key)).execute();
 }
-
-export async function forgetLapsedAttempts(db: Db): Promise<void> {
-  await db.deleteFrom("attempts").where("resetsAt", "<=", Date.now()).execute();
-}

@@ -45,6 +45,7 @@ test.each([
   [{ PORT: "http" }, "PORT: use a number"],
   [{ PRACTICE_NOW: "2027-01-08" }, "PRACTICE_NOW: use an instant"],
   [{ DATABASE_URL: "mysql://db" }, "DATABASE_URL: use a URL that starts with postgres://"],
+  [{ HOST: "0.0.0.0", OPERATOR_TOKEN: "secret" }, "OPERATOR_TOKEN: others can reach this server"],
   [{ TLS_CERT_FILE: "cert.pem" }, "set it together with TLS_KEY_FILE"],
 ])("the setting %o is refused by name", (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);

@@ -53,6 +53,6 @@ test("at its most talkative, the log is JSON with no secret or personal detail, 
     .trim()
     .split("\n")
     .map((line) => JSON.parse(line).msg);
-  expect(messages).toEqual(expect.arrayContaining(["Access refused", "Request failed"]));
+  expect(messages).toEqual(expect.arrayContaining(["Access refused", "Sensitive request", "Request failed"]));
   expect(secrets.filter((secret) => server.output.includes(secret))).toEqual([]);
 });
