@@ -113,6 +113,7 @@ test("a sale shows its tax, by amount, by units and in full", async ({ server, a
   await server.moveClock("2027-01-20T10:00:00+09:00");
   await app.open(`/trade/${FUND}?side=sell`, { as: member });
 
+  await expectText(page, "estimate", "Up to about ¥20,000");
   await keyIn(page, "20001");
   await expect(app.text("That is more than you hold in this account")).toBeVisible();
   await page.getByRole("radio", { name: "Units", exact: true }).click();
@@ -180,4 +181,17 @@ test.describe("in late December", () => {
     );
     await app.checkScreen("fund-year-end");
   });
+});
+
+test("a holding worth under ¥100 is sold in full, less its retention fee", async ({ server, app, page }) => {
+  await server.addInstrument(FUND, { retentionPct: 2 }, { "2027-01-08": 10_000, "2027-01-19": 5000 });
+  const member = await server.newMember({ cashYen: 100 });
+  await buy(member, { code: FUND, amountYen: 100 });
+  await server.moveClock("2027-01-20T10:00:00+09:00");
+  await app.open(`/trade/${FUND}?side=sell`, { as: member });
+  await expectText(page, "estimate", "Under ¥100 is left, so choose All");
+  await page.getByRole("radio", { name: "All", exact: true }).click();
+  await app.button("Review order").click();
+  await expectText(page, "fee", "Retention fee−¥1");
+  await expectText(page, "total", "¥49");
 });

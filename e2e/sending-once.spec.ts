@@ -92,6 +92,27 @@ test("a retry that is rate-limited stays unconfirmed, and one that breaks a rule
   expect(await ordersOf(member)).toEqual([]);
 });
 
+test("after a lost reply, History shows the order and not the list from before", async ({
+  server,
+  app,
+  page,
+}) => {
+  await interceptOnce(page, "/orders", loseReply);
+  await app.open("/history", { as: await server.newMember({ cashYen: 10_000 }) });
+  await expect(app.text("No trades yet")).toBeVisible();
+  await app.button("Back").click();
+  await app.tab("Discover").click();
+  await page.getByRole("tab", { name: "Shares" }).click();
+  await app
+    .button(/Hikari Motors/)
+    .first()
+    .click();
+  await app.button("Buy").click();
+  await placeOneShare({ app, page });
+  await app.button("Look for it in History").click();
+  await expectText(page, "order-row", "Hikari Motors", "Accepted");
+});
+
 test("giving up on an unconfirmed order warns first", async ({ server, app, page }) => {
   await interceptOnce(page, "/orders", loseReply);
   await app.open(`/trade/${SHARE}`, { as: await server.newMember({ cashYen: 10_000 }) });

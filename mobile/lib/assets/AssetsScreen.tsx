@@ -20,7 +20,7 @@ import { UnconfirmedNotices } from "@/lib/send/UnconfirmedNotices";
 import { setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { space } from "@/lib/theme";
 import { Allocation } from "./Allocation";
-import { CashCard } from "./CashCard";
+import { CashBalances } from "./CashBalances";
 import { Holdings } from "./Holdings";
 import { NisaGauges } from "./NisaGauges";
 import { OpenOrders } from "./OpenOrders";
@@ -74,7 +74,7 @@ function Overview({ assets }: { assets: Assets }): ReactNode {
           </View>
         )}
       </View>
-      <CashCard assets={assets} />
+      <CashBalances assets={assets} />
       <OpenOrders />
       {invested ? (
         <>

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useApi } from "@/lib/api/hooks";
 import { Section } from "@/lib/components/Section";
 import { useCommonStrings } from "@/lib/i18n/strings";
-import { OrderRow } from "@/lib/order/OrderRow";
+import { OrderListing } from "@/lib/order/OrderListing";
 import { useAssetStrings } from "./strings";
 
 const MOST_SHOWN = 3;
@@ -19,7 +19,7 @@ export function OpenOrders(): ReactNode {
   return (
     <Section title={t("openOrders")} action={data.nextCursor === null ? undefined : seeAll}>
       {data.items.map((order, index) => (
-        <OrderRow key={order.id} order={order} last={index === data.items.length - 1} />
+        <OrderListing key={order.id} order={order} last={index === data.items.length - 1} />
       ))}
     </Section>
   );

@@ -9,7 +9,7 @@ import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
-import { OrderRow } from "@/lib/order/OrderRow";
+import { OrderListing } from "@/lib/order/OrderListing";
 import { DividendSheet } from "./DividendSheet";
 import type { Period } from "./period";
 import { useHistoryStrings } from "./strings";
@@ -24,7 +24,7 @@ export function TradeList({ days, empty }: ListProps): ReactNode {
     <PagedList
       query={usePagedApi(listOrders, { query: days })}
       keyOf={(order) => order.id}
-      renderItem={(order) => <OrderRow order={order} />}
+      renderItem={(order) => <OrderListing order={order} />}
       empty={empty}
     />
   );

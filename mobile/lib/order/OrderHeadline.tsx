@@ -49,6 +49,8 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
   const errorText = useErrorText();
   const [headline, next] = useWords(order);
   const ended = cameToNothing(order);
+  const priceRose =
+    order.class !== "fund" && (order.reason === "insufficient_cash" || order.reason === "exceeds_nisa");
   const onCourse = !ended && !order.waitingForPrice;
   return (
     <View aria-live="polite" style={styles.block}>
@@ -69,9 +71,7 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
       )}
       {order.status === "rejected" && order.reason && (
         <Text variant="label" tone="danger" align="center">
-          {order.class === "fund"
-            ? errorText(order.reason)
-            : t("next.priceMoved", { reason: errorText(order.reason) })}
+          {priceRose ? t("next.priceRose", { reason: errorText(order.reason) }) : errorText(order.reason)}
         </Text>
       )}
       <Text tone="quiet" align="center">

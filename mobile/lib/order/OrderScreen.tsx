@@ -79,14 +79,17 @@ function OrderStory({ order }: { order: Reply<typeof getOrder> }): ReactNode {
             onPress={() => router.push(`/compose?kind=memo&tradeId=${order.id}`)}
           />
         )}
-        {order.class === "fund" && order.side === "buy" && order.origin === "order" && (
-          <ListRow
-            icon="repeat"
-            title={t("startPlan")}
-            subtitle={t("startPlanHint")}
-            onPress={() => router.push(`/plan/new?code=${order.code}`)}
-          />
-        )}
+        {order.class === "fund" &&
+          order.side === "buy" &&
+          order.origin === "order" &&
+          !cameToNothing(order) && (
+            <ListRow
+              icon="repeat"
+              title={t("startPlan")}
+              subtitle={t("startPlanHint")}
+              onPress={() => router.push(`/plan/new?code=${order.code}`)}
+            />
+          )}
         {order.planId && (
           <ListRow icon="repeat" title={t("plan")} onPress={() => router.push(`/plan/${order.planId}`)} />
         )}

@@ -24,7 +24,8 @@ export function SumRows({ sum, stage, working, feeNote }: SumRowsProps): ReactNo
   const sells = side === "sell";
   // Nobody should have to confirm a figure that they cannot see.
   const shown = stage === "draft";
-  const fee = isFund ? (sells ? "retentionFee" : "purchaseFee") : "commission";
+  const fundSaleFee = commissionYen > 0 ? "retentionFee" : "sellingFee";
+  const fee = isFund ? (sells ? fundSaleFee : "purchaseFee") : "commission";
   const openTotal = isFund && !sells ? "total.buyFixed" : (`total.${side}Estimate` as const);
   return (
     <>
@@ -40,7 +41,7 @@ export function SumRows({ sum, stage, working, feeNote }: SumRowsProps): ReactNo
         testID="fee"
         label={t(fee)}
         value={<Yen public={shown} value={sells ? -commissionYen : commissionYen} />}
-        note={feeNote}
+        note={fee === "retentionFee" ? t("retentionNote") : feeNote}
       />
       {sells && (
         <ValueRow

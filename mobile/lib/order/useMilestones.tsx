@@ -13,7 +13,11 @@ export function useMilestones(order: Order): Milestone[] {
   const isFund = order.class === "fund";
   const at = (instant: string): string =>
     t("step.at", { day: dates.weekdayAndDay(instant), time: dates.time(instant) });
-  const ordered: Milestone = { title: t("step.ordered"), when: at(order.createdAt), state: "done" };
+  const ordered: Milestone = {
+    title: t("step.ordered"),
+    when: t("step.at", { day: dates.day(order.createdAt), time: dates.time(order.createdAt) }),
+    state: "done",
+  };
 
   if (status === "cancelled" || status === "rejected") {
     return [

@@ -80,6 +80,10 @@ export function useSendOnce<E extends Endpoint>(
 
   const clearError = useCallback(() => setError(null), []);
 
+  function reload(): void {
+    if (refreshes?.length !== 0) void refresh(...(refreshes ?? []));
+  }
+
   async function send(body: BodyOf<E>): Promise<void> {
     if (flights.get()[slot]) return;
     if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
@@ -99,11 +103,11 @@ export function useSendOnce<E extends Endpoint>(
     } catch (thrown) {
       if (!(thrown instanceof ApiError)) throw thrown;
       haptics.error();
+      // After a lost reply the write may have happened, and after a refusal the screen was likely out of date.
+      reload();
       if (thrown.uncertain) return;
       if (!isRetry || provesNothingHappened(thrown)) memberDisk.remove(key);
       setError(thrown);
-      // A refusal suggests that the figures on screen are out of date.
-      if (refreshes?.length !== 0) void refresh(...(refreshes ?? []));
     } finally {
       flights.set({ ...flights.get(), [slot]: undefined });
     }
@@ -115,7 +119,11 @@ export function useSendOnce<E extends Endpoint>(
     error,
     unconfirmed: waiting,
     retry: () => void (waiting && send(waiting)),
-    discard: () => void memberDisk.remove(key),
+    discard: () => {
+      memberDisk.remove(key);
+      setError(null);
+      reload();
+    },
     clearError,
   };
 }

@@ -24,10 +24,16 @@ interface EstimateLinesProps {
 function useHeadline({ ticket, draft, estimate }: EstimateLinesProps): string {
   const t = useTradeStrings();
   const sizeText = useSizeText();
+  const own = usePrivateYen();
   const { units } = estimate;
   const total = yenText(estimate.totalYen);
   const fee = yenText(estimate.commissionYen);
-  if (draft.side === "sell") return units === null ? t("hint.sell") : t("line.sell", { total });
+  if (draft.side === "sell") {
+    if (units !== null) return t("line.sell", { total });
+    if (draft.amountYen === undefined || ticket.blocked) return t("hint.sell");
+    const mostYen = mostThatFits(ticket, draft);
+    return mostYen > 0 ? t("hint.sellUpTo", { amount: own(mostYen) }) : t("hint.sellAll");
+  }
   if (ticket.class === "fund") {
     return units === null ? t("hint.fund") : t("line.fund", { units: sizeText(units, "units"), fee });
   }

@@ -9,6 +9,8 @@ import { useDates } from "@/lib/i18n/dates";
 import { yenText } from "@/lib/i18n/numbers";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
+import { useSizeText } from "@/lib/keypad/useSizeText";
+import { countedIn } from "./entry";
 import { KeyDates } from "./KeyDates";
 import { ProspectusCheck } from "./ProspectusCheck";
 import { ReviewRows } from "./ReviewRows";
@@ -30,6 +32,7 @@ export function Review({ ticket, draft, busy, failure, onConfirm }: ReviewProps)
   const errorText = useErrorText();
   const nameOf = useInstrumentName();
   const size = useDraftText(draft);
+  const sizeText = useSizeText();
   const [acknowledged, setAcknowledged] = useState(false);
   const estimate = estimateOrder(ticket, draft);
   const isFund = ticket.class === "fund";
@@ -39,8 +42,10 @@ export function Review({ ticket, draft, busy, failure, onConfirm }: ReviewProps)
   return (
     <>
       <View>
-        <Text variant="title" tabular>
-          {size}
+        <Text variant="title" maxScale={1} tabular>
+          {draft.all && estimate.units
+            ? t("allOf", { size: sizeText(estimate.units, countedIn(ticket)) })
+            : size}
         </Text>
         <Text tone="second">{nameOf(ticket)}</Text>
       </View>

@@ -44,7 +44,7 @@ export function ReviewRows(props: ReviewProps): ReactNode {
       : receipt(isFund ? "sum.fundSell" : "sum.shares", { size, price: yenText(lastPrice) });
   return (
     <View>
-      <AccountRow {...props} />
+      <FrameUsed {...props} />
       {buysFund && size !== null && lastPrice !== null && (
         <ValueRow
           label={t("units")}
@@ -62,7 +62,7 @@ export function ReviewRows(props: ReviewProps): ReactNode {
   );
 }
 
-function AccountRow({ ticket, estimate: { frame, nisaLeftYen } }: ReviewProps): ReactNode {
+function FrameUsed({ ticket, estimate: { frame, nisaLeftYen } }: ReviewProps): ReactNode {
   const t = useTradeStrings();
   const frames = useFrameStrings();
   const dates = useDates();

@@ -10,7 +10,7 @@ import { useFrameStrings } from "@/lib/trade/frameStrings";
 import { cameToNothing } from "./describe";
 import { useOrderStrings } from "./strings";
 
-export function OrderRow({ order, last }: { order: Order; last?: boolean }): ReactNode {
+export function OrderListing({ order, last }: { order: Order; last?: boolean }): ReactNode {
   const t = useOrderStrings();
   const frames = useFrameStrings();
   const nameOf = useInstrumentName();

@@ -11,7 +11,7 @@ import { Explain } from "@/lib/explain/Explain";
 import { space } from "@/lib/theme";
 import { useAssetStrings } from "./strings";
 
-export function CashCard({ assets }: { assets: Assets }): ReactNode {
+export function CashBalances({ assets }: { assets: Assets }): ReactNode {
   const t = useAssetStrings();
   const cash = useCashStrings();
   return (

@@ -20,7 +20,7 @@ function showResult(orderId: string): void {
   router.replace(`/order/${orderId}?placed=1`);
 }
 
-export function TradeScreen({ code, side }: { code: string; side: Side }): ReactNode {
+export function OrderFlow({ code, side }: { code: string; side: Side }): ReactNode {
   const t = useTradeStrings();
   const quote = useTicket(code, side);
   const [draft, setDraft] = useState<OrderDraft>();
