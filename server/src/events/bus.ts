@@ -62,6 +62,10 @@ export class EventBus {
     if (userIds.length > 0) await this.publish("members", { userIds, message });
   }
 
+  allSent(): Promise<void> {
+    return this.sent;
+  }
+
   private async sendWaiting(): Promise<void> {
     const events = this.waiting;
     this.waiting = [];
