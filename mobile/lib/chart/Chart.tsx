@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Skeleton } from "@/lib/components/Skeleton";
 import { Text } from "@/lib/components/Text";
@@ -50,14 +50,19 @@ export function Chart({
   const pageWidth = Math.min(window.width, size.page);
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? pageWidth;
-  const [scrubbed, setScrubbed] = useState<number | null>(null);
+  const [scrubbed, setScrubbed] = useState<{ index: number; headingHeight: number }>();
   // Held while scrubbing, so that a shorter caption cannot move the chart under the finger.
-  const [restingHeight, setRestingHeight] = useState(0);
+  const headingHeight = useRef(0);
+  const scrub = useCallback(
+    (index: number | null) =>
+      setScrubbed(index === null ? undefined : { index, headingHeight: headingHeight.current }),
+    [],
+  );
   const layout = useMemo(() => {
     const box = { left: 0, right: width - space.gutter, top: NOTE_ROOM, bottom: height - NOTE_ROOM };
     return drawing?.points.length ? layOut(drawing.points, box, drawing) : undefined;
   }, [drawing, width, height]);
-  const index = layout && scrubbed !== null && scrubbed < layout.xs.length ? scrubbed : null;
+  const index = layout && scrubbed && scrubbed.index < layout.xs.length ? scrubbed.index : null;
 
   return (
     <View
@@ -68,8 +73,8 @@ export function Chart({
       }}
     >
       <View
-        onLayout={({ nativeEvent }) => index === null && setRestingHeight(nativeEvent.layout.height)}
-        style={[styles.gutters, index !== null && { minHeight: restingHeight }]}
+        onLayout={({ nativeEvent }) => (headingHeight.current = nativeEvent.layout.height)}
+        style={[styles.gutters, { minHeight: scrubbed?.headingHeight }]}
       >
         {heading(index)}
       </View>
@@ -77,7 +82,7 @@ export function Chart({
         <Scrubber
           xs={layout.xs}
           index={index}
-          onScrub={setScrubbed}
+          onScrub={scrub}
           label={drawing.summary}
           valueText={describe(index ?? layout.xs.length - 1)}
           style={[styles.plot, { height }]}

@@ -9,11 +9,13 @@ import { FundGuide } from "./FundGuide";
 import { OwnHolding } from "./OwnHolding";
 import { ShareFacts } from "./ShareFacts";
 import { useInstrumentStrings } from "./strings";
+import { useArrived } from "./useArrived";
 
-/** Everything under the chart. */
+/** Everything under the chart. It waits, so that the first frames hold only what is above the fold. */
 export function InstrumentFacts({ detail }: { detail: InstrumentDetail }): ReactNode {
   const t = useInstrumentStrings();
   const { code, fund } = detail;
+  if (!useArrived()) return null;
   return (
     <>
       <OwnHolding detail={detail} />

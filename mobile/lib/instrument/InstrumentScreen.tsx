@@ -1,6 +1,6 @@
 import { getInstrument, type Instrument } from "@kotsubu/core/api/market";
 import { router } from "expo-router";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { refresh } from "@/lib/api/cache";
 import { useApi } from "@/lib/api/hooks";
@@ -29,8 +29,6 @@ export function InstrumentScreen({ code }: { code: string }): ReactNode {
   const query = useApi(getInstrument, { params: { code } });
   const [tapped] = useState(() => tappedInstrument(code));
   const [heroGone] = useState(() => createStore(false));
-  // The first frame holds only what is above the fold.
-  const settled = useDeferredValue(true, false);
   const detail = query.data;
   const instrument = query.error?.status === 404 ? undefined : (detail ?? tapped);
 
@@ -78,7 +76,7 @@ export function InstrumentScreen({ code }: { code: string }): ReactNode {
       <Title instrument={instrument} />
       <PriceChart instrument={instrument} detail={detail} />
       <Loaded query={query} secondary>
-        {(loaded) => settled && <InstrumentFacts detail={loaded} />}
+        {(loaded) => <InstrumentFacts detail={loaded} />}
       </Loaded>
     </Screen>
   );

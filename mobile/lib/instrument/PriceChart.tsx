@@ -28,9 +28,6 @@ interface PriceChartProps {
   detail: InstrumentDetail | undefined;
 }
 
-// Lets the screen finish arriving before the other ranges are fetched and parsed.
-const PREFETCH_AFTER_MS = 250;
-
 /** A share's or fund's price, its chart, and what the chart means in one sentence. */
 export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
   const t = useInstrumentStrings();
@@ -51,9 +48,8 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
   const restingCaption = usePriceCaption(price, session, detail);
 
   useEffect(() => {
-    const timer = setTimeout(() => prefetchPrices(code, ranges), PREFETCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [code, ranges]);
+    if (history.isSuccess) prefetchPrices(code, ranges);
+  }, [code, ranges, history.isSuccess]);
 
   const { lastPrice, updatedAt } = price;
   if (lastPrice === null || updatedAt === null) return <Text tone="quiet">{t("noPrice")}</Text>;
