@@ -6,17 +6,6 @@ import { Linking } from "react-native";
 import { liveConnected } from "@/lib/live/socket";
 import { openApp, press, server } from "./support/app";
 
-// Stands in for the phone's notification centre, with the fields of the library's types that the app reads.
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 function setPermission(status) {
   getPermissionsAsync.mockResolvedValue({
     status,

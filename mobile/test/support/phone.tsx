@@ -39,3 +39,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(73),
   };
 });
+
+// Stands in for the phone's notification centre, with the fields of the library's types that the app reads.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getPermissionsAsync: jest.fn(async () => ({ status: "undetermined", granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
