@@ -21,6 +21,7 @@ test("every scheduled day says what happened, and opens its order", async ({ ser
   await expect(page.getByTestId("plan-goal")).toContainText(
     "¥600 of ¥1,000 paid inPayments alone reach it on Jan 26, 2027",
   );
+  await expect(page.getByTestId("plan-status")).toContainText("¥100 is waiting for its price");
   await app.checkScreen("plan-detail");
 
   await page.getByRole("slider").press("Home");
@@ -134,4 +135,18 @@ test.describe("on real NAVs", () => {
     await expect(page.getByTestId("plan-units")).toContainText("76,333");
     await app.checkScreen("plan-five-years");
   });
+});
+
+test("with an expired link a plan can be read, and asks for a re-link before any change", async ({
+  server,
+  app,
+}) => {
+  await addWorldFund(server);
+  const me = await newSaver(server, 10_000);
+  await server.operator.post(`/operator/members/${me.userId}/expire-link`);
+  await app.open(me.planPath, { as: me });
+  await expect(app.text(/Plans cannot run or be changed until you link again/)).toBeVisible();
+  await expect(app.button("Skip next")).toBeDisabled();
+  await app.open("/plan/new?code=WORLD", { as: me });
+  await expect(app.button("Re-link account")).toBeVisible();
 });

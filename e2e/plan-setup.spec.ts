@@ -204,3 +204,19 @@ test("a plan whose reply was lost is made once, even across a restart", async ({
   await expect(app.text("Your plan is set")).toBeVisible();
   expect((await me.get("/plans")).items).toHaveLength(1);
 });
+
+test("set-up warns of an amount that would fill the frame, until an overflow is chosen", async ({
+  server,
+  app,
+  page,
+}) => {
+  await app.open("/plan/new?code=WORLD&amountYen=300000", {
+    as: await server.newMember({ cashYen: 5_000_000 }),
+  });
+  // Four runs, 12 to 15 January, use all of ¥1,200,000.
+  const warning = app.text("NISA tsumitate would fill on Mon, Jan 18");
+  await expect(warning).toBeVisible();
+  await app.button(/More options/).click();
+  await page.getByRole("radio", { name: /Use the taxable account/ }).click();
+  await expect(warning).toHaveCount(0);
+});

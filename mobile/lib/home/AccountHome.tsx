@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { ApplicationCard } from "@/lib/apply/ApplicationCard";
-import { Loaded } from "@/lib/components/Loaded";
 import { Shortcuts } from "@/lib/components/Shortcuts";
 import { TimeJump } from "@/lib/demo/TimeJump";
 import { FavouritesSection } from "@/lib/favourites/FavouritesSection";
+import { useOutlook } from "@/lib/plans/outlook/useOutlook";
 import { isRunning, usePlans } from "@/lib/plans/usePlans";
 import { UnconfirmedNotices } from "@/lib/send/UnconfirmedNotices";
 import { space } from "@/lib/theme";
@@ -21,14 +21,13 @@ export function AccountHome(): ReactNode {
   const t = useHomeStrings();
   const assets = useApi(getAssets, {});
   const plans = usePlans();
+  const outlook = useOutlook();
   return (
     <>
       <UnconfirmedNotices />
       <ApplicationCard style={styles.application} />
       <View style={styles.top}>
-        <Loaded query={assets} height={380}>
-          {(loaded) => <TotalAssets assets={loaded} />}
-        </Loaded>
+        <TotalAssets query={assets} />
         <Shortcuts
           shortcuts={[
             {
@@ -44,7 +43,7 @@ export function AccountHome(): ReactNode {
         />
       </View>
       {plans.data?.some(isRunning) ? (
-        <PlanNews plans={plans.data.filter(isRunning)} />
+        <PlanNews outlook={outlook} plans={plans.data.filter(isRunning)} />
       ) : (
         plans.data && <FirstSteps needsCash={assets.data?.buyingPowerYen === 0} />
       )}

@@ -1,4 +1,5 @@
 import type { Plan } from "@kotsubu/core/api/plans";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +10,7 @@ import { Section } from "@/lib/components/Section";
 import { Yen } from "@/lib/components/Yen";
 import { useCommonStrings } from "@/lib/i18n/strings";
 import { CashWarning } from "@/lib/plans/outlook/CashWarning";
-import { type Outlook, useOutlook } from "@/lib/plans/outlook/useOutlook";
+import type { Outlook } from "@/lib/plans/outlook/useOutlook";
 import { usePlanStrings } from "@/lib/plans/strings";
 import { hasFailed } from "@/lib/plans/usePlans";
 import { usePlanWording } from "@/lib/plans/wording";
@@ -23,18 +24,17 @@ function openPlans(plans: Plan[] = []): void {
 }
 
 /** The next run of the member's running plans, and whatever threatens it. */
-export function PlanNews({ plans }: { plans: Plan[] }): ReactNode {
+export function PlanNews({ plans, outlook }: { plans: Plan[]; outlook: UseQueryResult<Outlook> }): ReactNode {
   const t = useHomeStrings();
   const common = useCommonStrings();
-  const outlook = useOutlook();
   return (
     <Section title={t("nextRun")} action={{ label: common("seeAll"), onPress: openPlans }}>
       <View style={styles.news}>
+        <Failures failed={plans.filter(hasFailed)} />
+        <CashWarning />
         <Loaded query={outlook} secondary height={64}>
           {({ nextRun }) => <NextRun nextRun={nextRun} plans={plans} />}
         </Loaded>
-        <Failures failed={plans.filter(hasFailed)} />
-        <CashWarning />
       </View>
     </Section>
   );

@@ -1,14 +1,17 @@
 import { type AssetPoint, type Assets, getAssetHistory } from "@kotsubu/core/api/assets";
 import type { ProgressPoint } from "@kotsubu/core/api/plans";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
-import { ChartHero } from "@/lib/chart/ChartHero";
 import { DAILY_RANGES } from "@/lib/chart/RangePills";
 import { SavingsChart } from "@/lib/chart/SavingsChart";
 import { Bleed } from "@/lib/components/Bleed";
 import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
+import { Text } from "@/lib/components/Text";
+import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { useHomeStrings } from "./strings";
@@ -17,37 +20,58 @@ function progressOf(history: AssetPoint[]): ProgressPoint[] {
   return history.map(({ date, totalYen, paidInYen }) => ({ date, valueYen: totalYen, paidInYen }));
 }
 
-export function isEmptyAccount({ totalYen, paidInYen }: Assets): boolean {
+function isEmptyAccount({ totalYen, paidInYen }: Assets): boolean {
   return totalYen === 0 && paidInYen === 0;
 }
 
-export function TotalAssets({ assets }: { assets: Assets }): ReactNode {
+export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): ReactNode {
   const t = useHomeStrings();
   const dates = useDates();
   const { today } = useService();
   const [range, setRange] = useState<(typeof DAILY_RANGES)[number]>("1Y");
   const history = useApi(getAssetHistory, { query: { range } }, { select: progressOf, keepPrevious: true });
-  const { totalYen, dayChangeYen, dayChangePct, changeDate } = assets;
-  if (isEmptyAccount(assets))
-    return <ChartHero label={t("total")} amountYen={totalYen} caption={t("emptyCaption")} />;
+
+  function chartOf({ totalYen, dayChangeYen, dayChangePct, changeDate }: Assets): ReactNode {
+    return (
+      <Bleed>
+        <SavingsChart
+          points={history.data}
+          label={t("total")}
+          beside={<AmountsSwitch />}
+          resting={{
+            amountYen: totalYen,
+            changeYen: dayChangeYen,
+            changePct: dayChangePct,
+            caption:
+              changeDate === today
+                ? t("changeToday")
+                : t("changeOn", { day: dates.weekdayAndDay(changeDate) }),
+          }}
+          ranges={{ options: DAILY_RANGES, value: range, onChange: setRange }}
+          fallback={history.error && <Loaded query={history}>{() => null}</Loaded>}
+          testID="home-chart"
+        />
+      </Bleed>
+    );
+  }
+
   return (
-    <Bleed>
-      <SavingsChart
-        points={history.data}
-        label={t("total")}
-        beside={<AmountsSwitch />}
-        resting={{
-          amountYen: totalYen,
-          changeYen: dayChangeYen,
-          changePct: dayChangePct,
-          caption:
-            changeDate === today ? t("changeToday") : t("changeOn", { day: dates.weekdayAndDay(changeDate) }),
-        }}
-        ranges={{ options: DAILY_RANGES, value: range, onChange: setRange }}
-        fallback={history.error && <Loaded query={history}>{() => null}</Loaded>}
-        testID="home-chart"
-      />
-    </Bleed>
+    <Loaded query={query} height={380}>
+      {(assets) => (isEmptyAccount(assets) ? <NothingYet /> : chartOf(assets))}
+    </Loaded>
+  );
+}
+
+function NothingYet(): ReactNode {
+  const t = useHomeStrings();
+  return (
+    <View>
+      <Text tone="quiet">{t("total")}</Text>
+      <Yen value={0} variant="hero" public />
+      <Text variant="caption" tone="quiet">
+        {t("emptyCaption")}
+      </Text>
+    </View>
   );
 }
 
@@ -59,7 +83,7 @@ function AmountsSwitch(): ReactNode {
       icon={amountsHidden ? "eye-off" : "eye"}
       iconSize={16}
       tone="quiet"
-      label={t(amountsHidden ? "showAmounts" : "hideAmounts")}
+      label={t(amountsHidden ? "unmaskFigures" : "maskFigures")}
       onPress={() => setPreferences({ amountsHidden: !amountsHidden })}
     />
   );

@@ -13,8 +13,11 @@ interface Figure {
 export function Figures({ figures, large }: { figures: Figure[]; large?: boolean }): ReactNode {
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, testID }) => (
-        <View key={label} style={[styles.figure, large && styles.half]}>
+      {figures.map(({ label, value, testID }, place) => (
+        <View
+          key={label}
+          style={[styles.figure, large ? styles.half : place < figures.length - 1 && styles.column]}
+        >
           <Text variant="caption" tone="quiet">
             {label}
           </Text>
@@ -30,5 +33,7 @@ export function Figures({ figures, large }: { figures: Figure[]; large?: boolean
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, rowGap: space.sm },
   figure: { flexGrow: 1, maxWidth: "100%", gap: 2 },
+  // Wide enough for most values, so that the columns of stacked cards line up.
+  column: { minWidth: "35%", flexGrow: 0 },
   half: { minWidth: "45%" },
 });

@@ -1,4 +1,5 @@
 import type { Plan } from "@kotsubu/core/api/plans";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -35,6 +36,7 @@ export function PlansScreen(): ReactNode {
   const t = usePlanStrings();
   const { signedIn, user, holder } = useSession();
   const plans = usePlans();
+  const outlook = useOutlook();
   const isOutsider = !signedIn || (user !== undefined && !holder);
   return (
     <Screen
@@ -57,7 +59,7 @@ export function PlansScreen(): ReactNode {
           <Loaded query={plans}>
             {(items) =>
               items.length > 0 ? (
-                <Overview plans={items} />
+                <Overview plans={items} outlook={outlook} />
               ) : (
                 <PlanInvitation>
                   <Button label={t("start")} onPress={startPlan} />
@@ -79,10 +81,9 @@ export function PlansScreen(): ReactNode {
   );
 }
 
-function Overview({ plans }: { plans: Plan[] }): ReactNode {
+function Overview({ plans, outlook }: { plans: Plan[]; outlook: UseQueryResult<Outlook> }): ReactNode {
   const t = usePlanStrings();
-  const outlook = useOutlook();
-  const running = plans.filter(isRunning);
+  const running = ["active", "paused"].flatMap((status) => plans.filter((plan) => plan.status === status));
   const ended = plans.filter((plan) => !isRunning(plan));
   const cardOf = (plan: Plan): ReactNode => <PlanCard key={plan.id} plan={plan} />;
   return (

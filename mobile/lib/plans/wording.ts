@@ -11,6 +11,7 @@ export const MONTH_END = 31;
 /** Units give an amount away as surely as yen do. */
 export const HIDDEN_UNITS = "••••";
 
+type Weekday = 1 | 2 | 3 | 4 | 5;
 type Schedule = Pick<PlanChoices, "frequency" | "dayOfMonth" | "dayOfWeek">;
 
 interface PlanWording {
@@ -31,7 +32,7 @@ export function usePlanWording(): PlanWording {
 
   function rhythm({ frequency, dayOfMonth, dayOfWeek }: Schedule): string {
     if (frequency === "daily") return t("rhythm.daily");
-    if (frequency === "weekly") return t("rhythm.weekly", { weekday: dates.weekdayName(dayOfWeek ?? 1) });
+    if (frequency === "weekly") return t("rhythm.weekly", { weekday: t(`weekday.${dayOfWeek as Weekday}`) });
     return dayOfMonth === MONTH_END ? t("rhythm.monthEnd") : t("rhythm.monthly", { day: dayOfMonth ?? 1 });
   }
 

@@ -75,8 +75,8 @@ export function PlanCalendar({ plan }: { plan: Plan }): ReactNode {
         <Loaded query={calendar} secondary height={120}>
           {() => (
             <>
-              <Tally entries={entries} />
               {opened ? <DayStory plan={plan} entry={opened} /> : <Text tone="quiet">{t("quietMonth")}</Text>}
+              <Tally entries={entries} />
             </>
           )}
         </Loaded>

@@ -5,10 +5,11 @@ import { Banner } from "@/lib/components/Banner";
 import { Card } from "@/lib/components/Card";
 import { ListRow } from "@/lib/components/ListRow";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
+import { useSession } from "@/lib/session/useSession";
 import { CashWarning } from "../outlook/CashWarning";
 import { useOutlook } from "../outlook/useOutlook";
 import { usePlanStrings } from "../strings";
-import { hasFailed } from "../usePlans";
+import { hasFailed, isRunning } from "../usePlans";
 import { usePlanWording } from "../wording";
 import { usePlanDetailStrings } from "./strings";
 
@@ -18,11 +19,19 @@ export function PlanStatus({ plan }: { plan: Plan }): ReactNode {
   const planWords = usePlanStrings();
   const yen = usePrivateYen();
   const { runDay } = usePlanWording();
-  const { status, nextRun, skippedRun, resumeOn } = plan;
+  const { trader } = useSession();
+  const { status, nextRun, skippedRun, resumeOn, pendingYen } = plan;
   return (
     <>
       <Card rows testID="plan-status">
         <View aria-live="polite">
+          {pendingYen > 0 && (
+            <ListRow
+              icon="clock"
+              title={t("pending", { amount: yen(pendingYen) })}
+              subtitle={t("pendingText")}
+            />
+          )}
           {status === "cancelled" && (
             <ListRow
               icon="x-circle"
@@ -51,7 +60,7 @@ export function PlanStatus({ plan }: { plan: Plan }): ReactNode {
         </View>
       </Card>
       {hasFailed(plan) && <Failure plan={plan} />}
-      {nextRun && <CashWarning />}
+      {(nextRun || (!trader && isRunning(plan))) && <CashWarning />}
     </>
   );
 }

@@ -10,9 +10,9 @@ import { RetryPrompt } from "@/lib/send/RetryPrompt";
 import type { BodyOf, Sender } from "@/lib/send/useSendOnce";
 import { ProspectusCheck } from "@/lib/trade/ProspectusCheck";
 import { usePlanWording } from "../wording";
+import { Cautions } from "./Cautions";
 import { choicesOf } from "./fields";
 import { Review } from "./Review";
-import { Shortfall } from "./Shortfall";
 import { usePlanFormStrings } from "./strings";
 import type { PlanForm } from "./usePlanForm";
 
@@ -24,16 +24,12 @@ interface ConfirmNewPlanProps {
 }
 
 /** The inside of the confirm sheet. */
-export function ConfirmNewPlan({
-  planForm: { fields, preview },
-  fundCode,
-  fundName,
-  sender,
-}: ConfirmNewPlanProps): ReactNode {
+export function ConfirmNewPlan({ planForm, fundCode, fundName, sender }: ConfirmNewPlanProps): ReactNode {
   const t = usePlanFormStrings();
   const errorText = useErrorText();
   const { terms } = usePlanWording();
   const [acknowledged, setAcknowledged] = useState(false);
+  const { fields, preview } = planForm;
   const { unconfirmed } = sender;
 
   if (unconfirmed) {
@@ -52,7 +48,7 @@ export function ConfirmNewPlan({
   return (
     <>
       <Review fundName={fundName} choices={choices} preview={preview.data} isNew />
-      <Shortfall preview={preview.data} inSheet />
+      <Cautions planForm={planForm} inSheet />
       {!prospectusAcknowledged && (
         <ProspectusCheck code={fundCode} value={acknowledged} onChange={setAcknowledged} />
       )}

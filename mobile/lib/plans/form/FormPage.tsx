@@ -11,10 +11,10 @@ import { Text } from "@/lib/components/Text";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { space } from "@/lib/theme";
 import { AmountChooser } from "./AmountChooser";
+import { Cautions } from "./Cautions";
 import { Extras } from "./Extras";
 import { Forecast } from "./Forecast";
 import { ScheduleChooser } from "./ScheduleChooser";
-import { Shortfall } from "./Shortfall";
 import { usePlanFormStrings } from "./strings";
 import type { PlanForm } from "./usePlanForm";
 
@@ -76,7 +76,7 @@ export function FormPage({ planForm, title, fund, review, children }: FormPagePr
           <Loaded query={preview} secondary height={180}>
             {(loaded) => <Forecast preview={loaded} />}
           </Loaded>
-          {preview.data && <Shortfall preview={preview.data} />}
+          <Cautions planForm={planForm} />
         </>
       )}
       {children}

@@ -28,6 +28,9 @@ export const usePlanFormStrings = defineStrings({
     shortTitle: "Cash will not cover the next run",
     shortText:
       "You have {{cash}}, and {{day}} needs {{amount}}. You can go ahead now and add cash before then.",
+    frameFullTitle: "{{frame}} would fill on {{day}}",
+    frameFullText:
+      "Runs that do not fit then fail until the new year. Lower the amount, or choose where they go under More options.",
     addCash: "Add cash",
     more: "More options",
     moreText: "Goal, bonus months, yearly step-up, overflow",
@@ -93,6 +96,9 @@ export const usePlanFormStrings = defineStrings({
     shortTitle: "次の買付に残高が足りません",
     shortText:
       "買付余力は{{cash}}で、{{day}}には{{amount}}が必要です。先に設定して、それまでに入金することもできます。",
+    frameFullTitle: "{{frame}}は{{day}}にいっぱいになります",
+    frameFullText:
+      "収まらない回は、翌年まで買付できません。金額を下げるか、「くわしい設定」で枠を超えたときの買付先を選べます。",
     addCash: "入金する",
     more: "くわしい設定",
     moreText: "目標、ボーナス月、毎年の増額、枠を超えたとき",

@@ -35,12 +35,11 @@ export function CashWarning(): ReactNode {
     onSent: ({ amountYen }) => showToast(t("deposited", { amount: yenText(amountYen) })),
   });
 
-  if (!outlook?.nextRun) return null;
   if (!trader) {
     const action = { label: sessionWords("relink"), onPress: () => router.push("/link") };
     return <Banner kind="warning" text={t("relink")} action={action} />;
   }
-  if (!outlook.cash?.isSoon) return null;
+  if (!outlook?.cash?.isSoon) return null;
 
   const { runsOutOn, suggestedDepositYen: amountYen } = outlook.cash;
   return (
@@ -48,7 +47,7 @@ export function CashWarning(): ReactNode {
       <View style={styles.head}>
         <Icon name="alert-circle" size={18} tone="danger" />
         <Text variant="label" style={styles.title}>
-          {runsOutOn === outlook.nextRun.date ? t("cashShort") : t("cashOut", { day: runDay(runsOutOn) })}
+          {runsOutOn === outlook.nextRun?.date ? t("cashShort") : t("cashOut", { day: runDay(runsOutOn) })}
         </Text>
       </View>
       <Text tone="second">

@@ -28,7 +28,7 @@ export const useOutlookStrings = defineStrings({
     nextYearText:
       "NISA counts a purchase when it settles, a few business days after the order. These runs settle in January.",
     newYearText: "The allowance renews each January. What is left of this year's does not carry over.",
-    relink: "Your link has expired, so runs fail until you link again.",
+    relink: "Your link has expired. Plans cannot run or be changed until you link again.",
   },
   ja: {
     title: "これからの予定",
@@ -57,6 +57,6 @@ export const useOutlookStrings = defineStrings({
     nextYearText:
       "NISAは注文日ではなく、数営業日あとの受渡日で数えます。年末の買付は、受渡しが1月になります。",
     newYearText: "NISAの枠は毎年1月に新しくなります。使わなかった枠は翌年に持ち越せません。",
-    relink: "口座の連携が切れているため、再連携するまで買付できません。",
+    relink: "口座の連携が切れているため、再連携するまで買付や変更ができません。",
   },
 });
