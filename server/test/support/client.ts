@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-export const OPERATOR_TOKEN = "operator-token-for-tests-only-0123456789";
+export const OPERATOR_TOKEN = process.env.TEST_OPERATOR_TOKEN ?? "operator-token-for-tests-only-0123456789";
 
 /** Calls a running server over HTTP, as outside programs do. */
 export function clientFor(url: string) {
