@@ -35,7 +35,7 @@ export const useHomeStrings = defineStrings({
     changeOn: "{{day}}の値動き",
     maskFigures: "金額を隠す",
     unmaskFigures: "金額を表示する",
-    "shortcut.plan": "つみたてる",
+    "shortcut.plan": "つみたて",
     "shortcut.buy": "買う",
     "shortcut.deposit": "入金",
     "shortcut.history": "履歴",

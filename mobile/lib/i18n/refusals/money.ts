@@ -25,6 +25,7 @@ export const MONEY_JA: Record<keyof typeof MONEY_REFUSALS, string> = {
   plan_date_too_late: "5年以内の日付を選んでください",
   plan_day_invalid: "1日から31日、または月曜から金曜の中から選んでください",
   plan_bonus_invalid: "ボーナス月を1つか2つ選び、100円以上で入力してください",
+  plan_step_up_invalid: "毎年の増額は、1,000,000円までの整数で入力してください",
   plan_limit: "つみたては同時に100件まで設定できます",
   plan_cancelled: "このつみたては解除済みです。新しく設定してください",
   plan_not_active: "このつみたては停止中です。先に再開してください",

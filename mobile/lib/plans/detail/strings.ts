@@ -96,7 +96,7 @@ export const usePlanDetailStrings = defineStrings({
     cancelled: "つみたてを解除しました",
     goal: "目標",
     goalProgress: "{{target}}のうち{{paid}}をつみたて",
-    goalOn: "値上がりを見込まず、つみたて額だけで{{day}}に届きます。",
+    goalOn: "つみたて額だけで{{day}}に届きます。",
     goalMet: "つみたて額が目標に届きました。",
     goalStopped: "つみたてが止まっている間は、届く日を計算できません。",
     goalFar: "いまの金額では、届く日が先すぎて計算できません。",

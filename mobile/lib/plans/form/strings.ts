@@ -92,7 +92,7 @@ export const usePlanFormStrings = defineStrings({
     perYear: "1年あたり",
     nextRuns: "これから5回の予定",
     staysPaused: "変更後も休止は続きます。日付は、いま再開した場合のものです。",
-    usesFrame: "{{frame}}を使います。{{year}}年の残りは{{remaining}}です。",
+    usesFrame: "{{frame}}を使用（{{year}}年の残り{{remaining}}）",
     shortTitle: "次の買付に残高が足りません",
     shortText:
       "買付余力は{{cash}}で、{{day}}には{{amount}}が必要です。先に設定して、それまでに入金することもできます。",
