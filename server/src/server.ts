@@ -45,7 +45,7 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
       demo,
     });
     // Hooks on closing run last to first.
-    app.addHook("onClose", () => events.allSent().then(database.close));
+    app.addHook("onClose", () => events.close().then(database.close));
     guardRoutes(app);
     for (const part of [serveOpenApi, socketRoutes, serveWebApp, housekeeping, ...FEATURES]) await part(app);
     return app;

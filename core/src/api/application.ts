@@ -76,6 +76,7 @@ export const uploadIdPhoto = endpoint({
   path: "/application/photo",
   access: "member",
   summary: "Check a JPEG, PNG or WebP of an ID, sent as a multipart file, and add it to the draft",
+  bodyType: "multipart/form-data",
   response: DetailedSchema,
 });
 
@@ -111,6 +112,7 @@ export const inspectIdPhoto = endpoint({
   access: "operator",
   summary: "A submitted application's ID photo, as a JPEG",
   params: IdParams,
+  responseType: "image/jpeg",
   response: z.unknown(),
 });
 

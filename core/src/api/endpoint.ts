@@ -16,7 +16,11 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a route that takes a file in place of JSON. */
+  bodyType?: "text/csv" | "multipart/form-data";
   response: z.ZodType;
+  /** For a route that does not answer in JSON. */
+  responseType?: "text/html" | "text/plain" | "image/jpeg";
 }
 
 type Part = "params" | "query" | "body";

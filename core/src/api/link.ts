@@ -42,6 +42,7 @@ export const returnFromConsent = endpoint({
   summary: "The page that the firm sends the member back to. It stores the link for the member who began it",
   params: IdParams,
   query: LookSchema,
+  responseType: "text/html",
   response: z.string(),
 });
 
@@ -94,6 +95,7 @@ export const showPracticeConsent = endpoint({
   summary: "The practice firm's consent page",
   params: TicketParams,
   query: LookSchema,
+  responseType: "text/html",
   response: z.string(),
 });
 
@@ -105,5 +107,6 @@ export const answerPracticeConsent = endpoint({
   params: TicketParams,
   query: LookSchema,
   body: z.object({ answer: z.enum(["allow", "deny"]) }),
+  responseType: "text/html",
   response: z.string(),
 });

@@ -76,6 +76,7 @@ export const importPrices = endpoint({
   access: "operator",
   summary: "Import the bytes of a NAV or daily price file, sent as text/csv",
   params: CodeParams,
+  bodyType: "text/csv",
   response: ImportReportSchema,
 });
 
@@ -84,6 +85,7 @@ export const importListings = endpoint({
   path: "/operator/listings",
   access: "operator",
   summary: "Import the bytes of the exchange's list of issues, sent as text/csv",
+  bodyType: "text/csv",
   response: ImportReportSchema.pick({ added: true, changed: true, unchanged: true }),
 });
 

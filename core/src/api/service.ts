@@ -36,5 +36,6 @@ export const getMetrics = endpoint({
   path: "/operator/metrics",
   access: "operator",
   summary: "Figures for monitoring, in Prometheus's text format",
+  responseType: "text/plain",
   response: z.string(),
 });

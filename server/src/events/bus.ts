@@ -12,11 +12,13 @@ interface Topics {
   everyoneBut: { userIds: string[]; message: ServerMessage };
   /** One token was revoked or, without a hash, all of this member's. */
   signedOut: { userId: string; tokenHash?: string };
-  /** For this server alone: it lost touch for a while and may have missed events. */
+  /** This server or another was out of touch for a while, so events may have been missed. */
   reconnected: null;
   requestsCounted: { serverId: string; minute: number; caller: string; count: number };
   clock: { stoppedAt: number | null; offsetMs: number };
 }
+
+const REPORT_LOSS_AFTER_MS = 1_000;
 
 type Event = [topic: keyof Topics, payload: unknown];
 
@@ -24,6 +26,7 @@ type Event = [topic: keyof Topics, payload: unknown];
 export class EventBus {
   private readonly handlers = new Map<keyof Topics, ((payload: never) => unknown)[]>();
   private waiting: Event[] = [];
+  private lossReport: NodeJS.Timeout | undefined;
   private sent: Promise<void> = Promise.resolve();
 
   private constructor(
@@ -49,7 +52,7 @@ export class EventBus {
 
   /**
    * Events published while others are on their way go together in the next trip. Never fails: the change
-   * is already committed, and phones reload what they show when they reconnect.
+   * is already committed, and every server is told afterwards that it has missed something.
    */
   async publish<Topic extends keyof Topics>(topic: Topic, ...payloads: Topics[Topic][]): Promise<void> {
     if (payloads.length === 0) return;
@@ -62,8 +65,9 @@ export class EventBus {
     if (userIds.length > 0) await this.publish("members", { userIds, message });
   }
 
-  allSent(): Promise<void> {
-    return this.sent;
+  async close(): Promise<void> {
+    await this.sent;
+    clearTimeout(this.lossReport);
   }
 
   private async sendWaiting(): Promise<void> {
@@ -73,6 +77,8 @@ export class EventBus {
       await this.database.notify(JSON.stringify(events));
     } catch (error) {
       this.log.error({ err: error }, "Events could not be sent");
+      clearTimeout(this.lossReport);
+      this.lossReport = setTimeout(() => void this.publish("reconnected", null), REPORT_LOSS_AFTER_MS);
     }
   }
 

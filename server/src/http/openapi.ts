@@ -17,6 +17,12 @@ const CALLERS: Record<Access, string> = {
   operator: "The operator, with OPERATOR_TOKEN.",
 };
 
+const FILE = { type: "string", format: "binary" };
+const FILE_BODIES = {
+  "text/csv": FILE,
+  "multipart/form-data": { type: "object", properties: { photo: FILE } },
+};
+
 const BEARER: Record<string, string[]> = { bearer: [] };
 
 const ERROR_SCHEMA = z.toJSONSchema(
@@ -38,12 +44,15 @@ const describeRoute: SwaggerTransform = (given) => {
     url,
     schema: {
       ...schema,
+      ...(declared.bodyType && { consumes: [declared.bodyType], body: FILE_BODIES[declared.bodyType] }),
       summary: declared.summary,
       description: `Who may call: ${CALLERS[declared.access]}`,
       tags: [url.split("/")[1]!],
       security: declared.access === "anyone" ? [{}, BEARER] : [BEARER],
       response: {
-        ...(schema.response as object),
+        ...(declared.responseType
+          ? { 200: { content: { [declared.responseType]: { schema: FILE } } } }
+          : (schema.response as object)),
         default: { description: "A refusal", $ref: "#/components/schemas/Refusal" },
       },
     },

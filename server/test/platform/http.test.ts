@@ -152,6 +152,8 @@ test("OpenAPI describes every declared route", async () => {
   expect(requestBody.content["application/json"].schema.required).toEqual(["loginId", "password"]);
   expect(responses[200].content["application/json"].schema.required).toContain("token");
   expect(responses.default.content["application/json"].schema.$ref).toBe("#/components/schemas/Refusal");
+  expect(Object.keys(paths["/operator/listings"].post.requestBody.content)).toEqual(["text/csv"]);
+  expect(Object.keys(paths["/operator/metrics"].get.responses[200].content)).toEqual(["text/plain"]);
   expect(components.schemas.Refusal.properties.code.enum).toContain("signed_out");
 });
 

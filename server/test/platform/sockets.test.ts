@@ -130,6 +130,15 @@ test("a socket that stops reading is dropped, not buffered without end", async (
   await vi.waitFor(() => expect(own.app.hub.connections.size).toBe(0), { timeout: 20_000 });
 });
 
+test("when a sign-out cannot be announced, sockets are made to show their tokens again", async () => {
+  const own = await serverForTest({ LOG_LEVEL: "silent" });
+  const member = await own.newMember();
+  const live = await connectSocket(own.url, member.token);
+  vi.spyOn(own.context.events.database, "notify").mockRejectedValueOnce(new Error("Out of connections"));
+  await member.post("/auth/sign-out");
+  expect(await live.closed).toBe(1012);
+});
+
 test("a full server asks new sockets to try later", async () => {
   const own = await serverForTest({ MAX_SOCKETS: "1" });
   await connectSocket(own.url);
