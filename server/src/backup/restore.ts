@@ -9,7 +9,7 @@ import type { Settings } from "../settings";
 import { foreignKeys, storedTables } from "./catalogue";
 import { checkFile, type Heading, readEntries } from "./file";
 
-function keyFor(heading: Heading, settings: Settings, keyFile: string): string {
+function matchingKey(heading: Heading, settings: Settings, keyFile: string): string {
   const inPlace = givenKey(settings);
   if (!inPlace && !existsSync(keyFile))
     throw new Error(`The backup's key is not at ${keyFile}. Name its file with --key, or set SERVER_KEY.`);
@@ -55,7 +55,7 @@ export async function restore(settings: Settings, file: string, keyFile: string)
   try {
     if (await hasTables(db))
       throw new Error("The database is not empty. Restore into a new DATA_DIR or a new database.");
-    const serverKey = keyFor(heading, settings, keyFile);
+    const serverKey = matchingKey(heading, settings, keyFile);
     if (!settings.SERVER_KEY) writeKeyFile(settings.DATA_DIR, serverKey);
     await db.transaction().execute(async (trx) => {
       await applyMigrations(trx, heading.migrations);
