@@ -17,9 +17,12 @@ export function seriesSince(listing: Listing, from: Day, now: Instant): Series {
   const today = dayOf(now);
   const start = indexOnOrBefore(listing.days, addDays(from, -1)) + 1;
   const days = listing.days.slice(start, lastKnownIndex(listing, now) + 1);
-  const prices = days.map((day, offset) =>
-    dividedBySplit(listing.closes[start + offset]!, splitFactorBetween(listing, day, today)),
-  );
+  let prices = listing.closes.slice(start, start + days.length);
+  if (splitFactorBetween(listing, from, today) > 1) {
+    prices = prices.map((close, index) =>
+      dividedBySplit(close, splitFactorBetween(listing, days[index]!, today)),
+    );
+  }
   if (days.at(-1) !== latest.day) {
     days.push(latest.day);
     prices.push(latest.price);

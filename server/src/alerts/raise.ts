@@ -39,6 +39,9 @@ async function recordAlerts(
       select f.user_id, ${tradingDate}::date, m.code, m.pct_move, ${now}::bigint
       from moves m join favourites f on f.code = m.code and f.alerts_on and f.threshold_pct <= m.reached_pct
       where exists (select from push_devices d where d.user_id = f.user_id)
+        and not exists (
+          select from alert_events e where e.user_id = f.user_id and e.trading_date = ${tradingDate} and e.code = f.code
+        )
       order by f.user_id, m.code
       on conflict do nothing
       returning user_id, code

@@ -1,15 +1,15 @@
 import type { Day, Instant } from "@kotsubu/core/calendar/day";
+import { marketClosesAt } from "@kotsubu/core/calendar/hours";
 import { sql, type RawBuilder } from "kysely";
 import type { Db } from "../db/database";
 
-/** Those of these days whose price has filled an order, oldest first. */
+/** Those of these days whose close or NAV has filled an order, oldest first. A fill during the session used a tick. */
 export async function daysUsedByOrders(db: Db, code: string, days: Day[]): Promise<Day[]> {
   if (days.length === 0) return [];
   const { rows } = await sql<{ day: Day }>`
-    select distinct pricing_date as day from orders
-    where code = ${code} and state = 'executed' and pricing_date = any(${days}::date[]) order by day`.execute(
-    db,
-  );
+    select distinct day from orders
+    join unnest(${days}::date[], ${days.map(marketClosesAt)}::bigint[]) as asked (day, closes_at) on pricing_date = day
+    where code = ${code} and executed_at >= closes_at order by day`.execute(db);
   return rows.map(({ day }) => day);
 }
 

@@ -16,7 +16,7 @@ interface Detail {
 }
 
 const FULL: Detail = { maxDailyPoints: Infinity, sessionStepMs: MINUTE_MS };
-const SMALL: Detail = { maxDailyPoints: 60, sessionStepMs: 15 * MINUTE_MS };
+const SMALL: Detail = { maxDailyPoints: 48, sessionStepMs: 15 * MINUTE_MS };
 
 // One index look-up for each step, so the cost does not depend on how often the feed ticks.
 const SESSION_SQL = `

@@ -36,6 +36,7 @@ describe("a NAV file as people save it", () => {
     ["month names", 'date,nav\n"Jan 12, 2024",9890\n15-Jan-24,10020'],
     ["spreadsheet day numbers", "date,nav\n45303,9890\n45306,10020"],
     ["UTC instants", "date,nav\n2024-01-11T15:00:00Z,9890\n2024-01-14T15:00:00.000Z,10020"],
+    ["units and a total", "date,nav\n,(円)\n2024-01-12,9890\n2024-01-15,10020\n合計,19910"],
     ["two downloads joined", "date,nav\n20240112,9890\ndate,nav\n20240112,9890\n20240115,10020"],
   ])("%s", (_, file) => {
     expect(pricesIn(file)).toEqual({ "2024-01-12": 9890, "2024-01-15": 10_020 });
@@ -69,6 +70,7 @@ describe("a bad file names its line and cause", () => {
   test("past the limits", () => {
     expect(() => pricesIn(Buffer.alloc(MAX_FILE_BYTES + 1, "a"))).toThrow(/over 8 MB/);
     expect(() => pricesIn(`date,nav${"\n".repeat(100_001)}`)).toThrow(/over 100,000 lines/);
+    expect(() => pricesIn(",".repeat(10_001))).toThrow(/over 10,000 characters/);
   });
 });
 

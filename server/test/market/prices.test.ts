@@ -157,6 +157,21 @@ test("a file is taken whole or not at all, twice changes nothing, and a used NAV
   expect((await chartOf("F", "1M")).map(({ price }) => price)).toEqual([10_001, 12_500]);
 });
 
+test("the evening's file may correct a close, unless an order was filled at that close", async () => {
+  const { addShare, tick, moveClock, newMember, operator } = await marketServer();
+  const member = await newMember({ cashYen: 1000 });
+  for (const code of ["A", "B"]) {
+    await addShare(code, { "2027-01-07": 300, "2027-01-08": 305 });
+    await member.post("/orders", buy(code, { quantity: 1 }));
+  }
+  await tick("A", 310);
+  await moveClock("2027-01-08T18:00:00+09:00");
+  const correct = (code) =>
+    operator.send("POST", `/operator/instruments/${code}/prices`, "date,close\n2027-01-08,312");
+  expect((await correct("A")).body.changed).toBe(1);
+  expect((await correct("B")).body.error).toMatch(/orders were filled at 305/);
+});
+
 test("a NAV file's distribution column and a dividend's record date reach holders", async () => {
   const { addShare, addInstrument, tick, moveClock, newMember, operator, visitor } = await marketServer();
   await addInstrument("F", {}, { "2027-01-07": 10_000, "2027-01-08": 10_000 });

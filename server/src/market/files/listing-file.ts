@@ -47,7 +47,7 @@ export function readListingFile(bytes: Uint8Array): ListedIssue[] {
       name,
       segment: row.segment.normalize("NFKC"),
       industry: row.industry.normalize("NFKC"),
-      size: row.size,
+      size: row.size.normalize("NFKC"),
     });
   }
   return issues;

@@ -5,6 +5,8 @@ import Papa from "papaparse";
 export const MAX_FILE_BYTES = 8 * 1024 * 1024;
 const MAX_LINES = 100_000;
 const MAX_LINES_ABOVE_HEADER = 50;
+const MAX_LINE_LENGTH = 10_000;
+const UNIT = /^(?:[([].*[)\]]|[百千万億]*円|jpy|yen|%|-)$/i;
 const SEPARATORS = [",", "\t", ";", "|"];
 
 export interface Row {
@@ -87,13 +89,14 @@ function textOf(bytes: Uint8Array): string {
     "\n",
   );
   if (text.trim() === "") refuseLine(1, "the file is empty");
-  if (text.split("\n", MAX_LINES + 2).length > MAX_LINES + 1) {
-    refuseLine(MAX_LINES + 1, "the file has over 100,000 lines");
-  }
+  const lines = text.split("\n", MAX_LINES + 2);
+  if (lines.length > MAX_LINES + 1) refuseLine(MAX_LINES + 1, "the file has over 100,000 lines");
+  const overlong = lines.findIndex((line) => line.length > MAX_LINE_LENGTH);
+  if (overlong >= 0) refuseLine(overlong + 1, "the line has over 10,000 characters");
   return text;
 }
 
-/** Reads columns by their headings. Titles, blank rows, repeated headers and notes under the table are left out. */
+/** Reads columns by their headings. Titles, blank rows, units, repeated headers, totals and notes are left out. */
 export function readTable<Name extends string>(
   bytes: Uint8Array,
   headings: Headings<Name>,
@@ -115,6 +118,7 @@ export function readTable<Name extends string>(
   const body = rows.filter(
     ({ line, cells }) => line > header.line && cells.some(Boolean) && String(cells) !== headerText,
   );
+  if (body.length > 0 && isUnits(body[0]!)) body.shift();
   while (body.length > 0 && isNote(body.at(-1)!)) body.pop();
   if (body.length === 0) refuseLine(header.line, "there are no rows under the header");
 
@@ -139,6 +143,17 @@ export function readTable<Name extends string>(
   };
 }
 
-function isNote({ cells }: Row): boolean {
-  return !cells.slice(1).some(Boolean) && !/^\p{N}/u.test(cells[0]!);
+/** A second header row, such as `,(円),(億円)`. */
+function isUnits({ cells }: Row): boolean {
+  return (
+    !/\p{N}/u.test(String(cells)) && cells.every((cell) => cell === "" || UNIT.test(cell.normalize("NFKC")))
+  );
+}
+
+/** A remark, or a spreadsheet's sum, under the table. */
+function isNote({ cells: [first = "", ...rest] }: Row): boolean {
+  return (
+    /^(?:total|sum|average|合計|総計|計|平均)$/i.test(first) ||
+    (!rest.some(Boolean) && !/^\p{N}/u.test(first))
+  );
 }
