@@ -50,7 +50,8 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
     for (const part of [serveOpenApi, socketRoutes, serveWebApp, housekeeping, ...FEATURES]) await part(app);
     return app;
   } catch (error) {
-    await database.close();
+    // Features that have started have timers, which must stop before the database does.
+    await (app.hasDecorator("context") ? app.close() : database.close());
     throw error;
   }
 }

@@ -95,7 +95,13 @@ test("a first start that is killed is made again by the next", { timeout: 400_00
   const DATA_DIR = mkdtempSync(join(tmpdir(), "kotsubu-demo-"));
   onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
   const printed = (run, pattern) =>
-    vi.waitUntil(() => pattern.exec(run.output), { timeout: 180_000, interval: 10 });
+    vi.waitUntil(
+      () => {
+        if (run.child.exitCode !== null) throw new Error(run.output.slice(-2000));
+        return pattern.exec(run.output);
+      },
+      { timeout: 180_000, interval: 10 },
+    );
 
   const first = launch(["demo"], { DATA_DIR, PORT: "0", LOG_LEVEL: "info" });
   await printed(first, /Making the demo's prices/);
