@@ -63,14 +63,17 @@ test("a hundred favourites draw from one request, and the next is refused", asyn
   const me = await server.newMember();
   await app.open("/favourites", { as: me });
   await expect(app.text("Star a stock to track it")).toBeVisible();
+  await app.button("Find shares").click();
+  await expect(app.tab("Shares")).toHaveAttribute("aria-selected", "true");
   for (let number = 0; number <= 100; number++) {
     await addShare(server, `${1000 + number}`, `Share ${number}`, 500);
     if (number < 100) await me.put(`/favourites/${1000 + number}`, {});
   }
 
+  await page.goto(`${server.url}/health`);
   const asked = [];
   page.on("request", (request) => asked.push(request.url().replace(server.url, "")));
-  await page.reload();
+  await app.open("/favourites", { as: me });
   await expect(app.text("100 of 100")).toBeVisible();
   await expect(page.getByTestId("mini-chart").first()).toBeVisible();
   expect(asked.filter((path) => path.startsWith("/instruments") || path.endsWith("range=1M"))).toEqual([

@@ -15,6 +15,7 @@ import { Text } from "@/lib/components/Text";
 import { Explain } from "@/lib/explain/Explain";
 import { useDates } from "@/lib/i18n/dates";
 import { yenText } from "@/lib/i18n/numbers";
+import { durationMs } from "@/lib/theme";
 import { usePriceNow } from "./livePrices";
 import { PlainSentence } from "./PlainSentence";
 import { chartPointsOf, fillsRange } from "./priceHistory";
@@ -48,8 +49,9 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
   const restingCaption = usePriceCaption(price, session, detail);
 
   useEffect(() => {
-    if (history.isSuccess) prefetchPrices(code, ranges);
-  }, [code, ranges, history.isSuccess]);
+    const timer = setTimeout(() => prefetchPrices(code, ranges), durationMs.push);
+    return () => clearTimeout(timer);
+  }, [code, ranges]);
 
   const { lastPrice, updatedAt } = price;
   if (lastPrice === null || updatedAt === null) return <Text tone="quiet">{t("noPrice")}</Text>;

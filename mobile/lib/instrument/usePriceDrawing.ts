@@ -30,7 +30,7 @@ export function usePriceDrawing(
   const { data: trades } = useApi(
     listOwnTrades,
     { params: { code }, query: { range: "5Y" } },
-    { enabled: holder },
+    { enabled: holder && range !== "1D" },
   );
   const avgCost = useOwnPosition(code)?.avgCost;
 
