@@ -106,7 +106,7 @@ test.describe("on a touch screen", () => {
     const devtools = await page.context().newCDPSession(page);
     async function drag(stepX: number, stepY: number) {
       for (let step = 0; step <= 10; step++) {
-        const touchPoints = [{ x: 302 + step * stepX, y: y + 200 + step * stepY }];
+        const touchPoints = [{ x: 302 + step * stepX, y: y + 160 + step * stepY }];
         await devtools.send("Input.dispatchTouchEvent", {
           type: step === 0 ? "touchStart" : "touchMove",
           touchPoints,

@@ -1,10 +1,10 @@
 import type { Instrument } from "@kotsubu/core/api/market";
 import { type ReactNode, useEffect, useState } from "react";
-import { Animated, StyleSheet } from "react-native";
+import { Animated } from "react-native";
 import { Text } from "@/lib/components/Text";
 import { signedPercentText, yenText } from "@/lib/i18n/numbers";
 import { type Store, useStore } from "@/lib/storage/store";
-import { durationMs } from "@/lib/theme";
+import { durationMs, toneOfChange } from "@/lib/theme";
 import { NATIVE_DRIVER, reducedMotion } from "@/lib/theme/motion";
 import { usePriceNow } from "./livePrices";
 import { useInstrumentName } from "./useInstrumentName";
@@ -31,22 +31,19 @@ function FadingIn({ instrument }: { instrument: Instrument }): ReactNode {
       useNativeDriver: NATIVE_DRIVER,
     }).start();
   }, [opacity]);
-  const figures = [
-    lastPrice === null ? "" : yenText(lastPrice),
-    changePct === null ? "" : signedPercentText(changePct),
-  ];
   return (
-    <Animated.View aria-hidden style={[styles.block, { opacity }]}>
+    <Animated.View aria-hidden style={{ opacity }}>
       <Text variant="micro" tone="quiet" numberOfLines={1} maxScale={1.1}>
         {nameOf(instrument)}
       </Text>
       <Text variant="label" tabular numberOfLines={1} maxScale={1.1}>
-        {figures.join("  ")}
+        {lastPrice === null ? "" : yenText(lastPrice)}
+        {changePct !== null && (
+          <Text variant="caption" weight="600" tone={toneOfChange(changePct)} maxScale={1.1}>
+            {` (${signedPercentText(changePct)})`}
+          </Text>
+        )}
       </Text>
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  block: { justifyContent: "center" },
-});

@@ -9,17 +9,16 @@ import { Text } from "@/lib/components/Text";
 import { Yen } from "@/lib/components/Yen";
 import { Explain } from "@/lib/explain/Explain";
 import { useSession } from "@/lib/session/useSession";
-import { space, usePalette } from "@/lib/theme";
+import { space } from "@/lib/theme";
 import { useInstrumentStrings } from "./strings";
 
 /** The pinned actions. The screens that they open invite a visitor to get an account. */
 export function TradeBar({ instrument: { code, fund } }: { instrument: Instrument }): ReactNode {
-  const palette = usePalette();
   const t = useInstrumentStrings();
   const { holder } = useSession();
   const { data: assets } = useApi(getAssets, {}, { enabled: holder });
   return (
-    <View style={[styles.bar, { borderColor: palette.hairline }]}>
+    <View>
       {assets && (
         <View style={styles.power}>
           <Text variant="caption" tone="quiet" maxScale={1.2}>
@@ -55,14 +54,6 @@ export function TradeBar({ instrument: { code, fund } }: { instrument: Instrumen
 }
 
 const styles = StyleSheet.create({
-  // Takes back the footer's padding, so that the hairline runs from edge to edge where the content ends.
-  bar: {
-    marginTop: -space.md,
-    marginHorizontal: -space.gutter,
-    paddingTop: space.md,
-    paddingHorizontal: space.gutter,
-    borderTopWidth: 1,
-  },
   power: { flexDirection: "row", alignItems: "center", marginTop: -space.md },
   amount: { marginLeft: "auto" },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
