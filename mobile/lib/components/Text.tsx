@@ -1,5 +1,10 @@
 import { Children, type ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from "react-native";
 import { FONTS, type Tone, TYPE, typeStyle, usePalette, type Variant, type Weight } from "@/lib/theme";
 
 export interface TextProps extends NativeTextProps {
@@ -17,6 +22,15 @@ export interface TextProps extends NativeTextProps {
 
 const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
 
+// On the web a declared style is a cached class, while an inline one is worked out again for every piece of text.
+const declaredStyles = new Map<string, TextStyle>();
+
+function declared(key: string, build: () => TextStyle): TextStyle {
+  const style = declaredStyles.get(key) ?? StyleSheet.create({ text: build() }).text;
+  declaredStyles.set(key, style);
+  return style;
+}
+
 export function Text({
   variant = "body",
   tone = "main",
@@ -28,7 +42,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const palette = usePalette();
+  const color = usePalette()[tone];
   const japanese = Children.toArray(rest.children).some(
     (child) => typeof child === "string" && JAPANESE.test(child),
   );
@@ -37,9 +51,12 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       {...rest}
       style={[
-        typeStyle(variant, japanese, maxScale),
-        { color: palette[tone], textAlign: align },
-        weight && { fontWeight: weight },
+        declared([variant, japanese, maxScale, color, align, weight].join(), () => ({
+          ...typeStyle(variant, japanese, maxScale),
+          fontWeight: weight ?? TYPE[variant].weight,
+          color,
+          textAlign: align,
+        })),
         tabular && styles.tabular,
         mono && styles.mono,
         style,
