@@ -252,3 +252,20 @@ describe("looking ahead", () => {
     );
   });
 });
+
+test("a skip outlives a change to daily whose first day the fund is closed", () => {
+  const account = saver({ now: "2027-01-12 10:00", cashYen: 1_000, terms: { closedDays: ["2027-01-13"] } });
+  const { id } = account.plan({ frequency: "monthly", dayOfMonth: 25 });
+  skipNextRun(account.book, account.market, id, true);
+  editPlan(account.book, account.market, id, { frequency: "daily" });
+  account.moveTo("2027-01-15 10:00");
+  expect(account.runDays()).toEqual(["2027-01-15"]);
+});
+
+test("resuming early is refused if the next run does not fit", () => {
+  const account = saver({ now: "2027-01-12 10:00", cashYen: 1_200_000 });
+  const { id } = account.plan({ amountYen: 1_200_000 });
+  account.moveTo("2027-01-13 10:00");
+  pausePlan(account.book, id, "2028-01-10");
+  expect(() => resumePlan(account.book, account.market, id)).toThrow("Exceeds NISA allowance");
+});

@@ -43,12 +43,6 @@ export function planRefusal(
   return refusal === "insufficient_cash" ? null : refusal;
 }
 
-function replacePlan(book: Book, market: Market, plan: PlanRecord, changed: PlanRecord): PlanRecord {
-  const refusal = planRefusal(book, market, changed, plan);
-  if (refusal) throw new Refusal(refusal);
-  return Object.assign(plan, changed);
-}
-
 export function createPlan(
   book: Book,
   market: Market,
@@ -69,7 +63,10 @@ export function editPlan(
   changes: Partial<PlanChoices>,
 ): PlanRecord {
   const plan = livePlanIn(book, planId);
-  return replacePlan(book, market, plan, revisePlan(book, market, plan, changes));
+  const revised = revisePlan(book, market, plan, changes);
+  const refusal = planRefusal(book, market, revised, plan);
+  if (refusal) throw new Refusal(refusal);
+  return Object.assign(plan, revised);
 }
 
 export function pausePlan(book: Book, planId: string, resumeOn: Day | null = null): PlanRecord {
@@ -81,7 +78,11 @@ export function pausePlan(book: Book, planId: string, resumeOn: Day | null = nul
 
 export function resumePlan(book: Book, market: Market, planId: string): PlanRecord {
   const plan = livePlanIn(book, planId);
-  return replacePlan(book, market, plan, { ...plan, status: "active", resumeOn: null });
+  const resumed = { ...plan, status: "active", resumeOn: null } as const;
+  // A pause with an end is tested like any other, not against the run that follows it.
+  const refusal = planRefusal(book, market, resumed, { ...plan, resumeOn: null });
+  if (refusal) throw new Refusal(refusal);
+  return Object.assign(plan, resumed);
 }
 
 export function cancelPlan(book: Book, planId: string): PlanRecord {

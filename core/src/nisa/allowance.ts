@@ -33,11 +33,13 @@ export function lifetimeUsedYen(
 
 export function remainingAllowanceYen(years: readonly NisaYear[], frame: NisaFrame, year: number): number {
   const limits = nisaLimitsIn(year);
-  const lifetime = lifetimeUsedYen(years, year);
+  // Late in December some orders already count next year, when this year's sales have given their room back.
+  const thisYear = lifetimeUsedYen(years.filter((each) => each.year <= year), year);
+  const nextYear = lifetimeUsedYen(years, year + 1);
   const remainingYen = Math.min(
     limits.annualYen[frame] - annualUsedYen(years, frame, year),
-    limits.lifetimeYen - lifetime.total,
-    frame === "growth" ? limits.lifetimeGrowthYen - lifetime.growth : Infinity,
+    limits.lifetimeYen - Math.max(thisYear.total, nextYear.total),
+    frame === "growth" ? limits.lifetimeGrowthYen - Math.max(thisYear.growth, nextYear.growth) : Infinity,
   );
   return Math.max(0, remainingYen);
 }

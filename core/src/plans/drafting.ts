@@ -4,6 +4,7 @@ import type { PlanRecord } from "../book/records";
 import { addDays, addMonths, dayOfMonthOf, weekdayOf, type Day } from "../calendar/day";
 import type { Terms } from "../market/listing";
 import type { Frame, TaxAccount } from "../nisa/frames";
+import { dealingCalendar } from "../orders/dates";
 import { Refusal } from "../refusal";
 import { tidyLine } from "../text/characters";
 import { choicesRefusal } from "./choices";
@@ -84,7 +85,8 @@ export function revisePlan(
   if (keepsSchedule) return revised;
   const today = todayOf(book);
   const from = plan.nextDate === today ? today : addDays(today, 1);
-  const nextDate = scheduledOnOrAfter(revised, market.calendar, listingOf(market, plan.fundCode).terms, from);
+  const { terms } = listingOf(market, plan.fundCode);
+  const nextDate = scheduledOnOrAfter(revised, market.calendar, terms, from);
   // Someone who asked to skip the next run still means the next run.
-  return { ...revised, nextDate, skippedRun: plan.skippedRun && nextDate };
+  return { ...revised, nextDate, skippedRun: plan.skippedRun && dealingCalendar(market.calendar, terms).onOrAfter(nextDate) };
 }
