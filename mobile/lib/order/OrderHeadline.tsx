@@ -1,12 +1,12 @@
 import type { Order } from "@kotsubu/core/api/orders";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "@/lib/components/Icon";
+import { IconDisc } from "@/lib/components/IconDisc";
 import { Text } from "@/lib/components/Text";
 import { useDates } from "@/lib/i18n/dates";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
-import { radius, space, usePalette } from "@/lib/theme";
+import { space } from "@/lib/theme";
 import { cameToNothing, useOrderSize } from "./describe";
 import { useOrderStrings } from "./strings";
 
@@ -44,7 +44,6 @@ function useWords(order: FirstOrNot): [headline: string, next: string] {
 
 /** What has happened to an order, and what happens next. */
 export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
-  const palette = usePalette();
   const t = useOrderStrings();
   const errorText = useErrorText();
   const [headline, next] = useWords(order);
@@ -54,13 +53,7 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
   const onCourse = !ended && !order.waitingForPrice;
   return (
     <View aria-live="polite" style={styles.block}>
-      <View style={[styles.disc, { backgroundColor: onCourse ? palette.action : palette.fill }]}>
-        <Icon
-          name={onCourse ? "check" : ended ? "x" : "clock"}
-          size={32}
-          tone={onCourse ? "onAction" : "second"}
-        />
-      </View>
+      <IconDisc icon={onCourse ? "check" : ended ? "x" : "clock"} success={onCourse} />
       <Text role="heading" aria-level={2} variant="headline" align="center">
         {headline}
       </Text>
@@ -83,13 +76,4 @@ export function OrderHeadline({ order }: { order: FirstOrNot }): ReactNode {
 
 const styles = StyleSheet.create({
   block: { gap: space.xs, paddingBottom: space.lg },
-  disc: {
-    width: 64,
-    height: 64,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: space.md,
-    borderRadius: radius.pill,
-  },
 });
