@@ -10,7 +10,7 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 if (isStale(WRITTEN_LAST, ["mobile", "core/src", "package-lock.json"])) {
   console.log("Building the web app…");
-  execSync("npm run build:web -w mobile", { stdio: "inherit" });
+  execSync("npm run build:web -w mobile --global=false", { stdio: "inherit" });
   const names = readdirSync(OUTPUT, { recursive: true, encoding: "utf8" });
   for (const name of [...names.filter((name) => /\.(js|css|ttf|json|svg)$/.test(name)), "index.html"]) {
     const path = join(OUTPUT, name);
