@@ -10,33 +10,8 @@ import type {
   SnapshotRecord,
   YearRecord,
 } from "@kotsubu/core/book/records";
+import { layout } from "./layout";
 import type { RequestRecord } from "./tables";
-
-type SqlType = "bigint" | "integer" | "numeric" | "boolean" | "date" | "text" | "uuid" | "json" | "jsonb";
-
-/** How a record lies in its table. The statements that read and write books are made from these. */
-export interface Layout {
-  table: string;
-  /** The column that says whose row it is. */
-  owner: { column: string; type: SqlType };
-  fields: { name: string; column: string; type: SqlType }[];
-  /** With the owner, what tells rows apart. Absent where rows are only ever added. */
-  key?: string[];
-}
-
-function layout<Row>(
-  table: string,
-  types: Record<keyof Row, SqlType>,
-  key?: (keyof Row & string)[],
-  owner: Layout["owner"] = { column: "account_id", type: "bigint" },
-): Layout {
-  const fields = Object.entries<SqlType>(types).map(([name, type]) => ({
-    name,
-    column: name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`),
-    type,
-  }));
-  return { table, owner, fields, key };
-}
 
 export const ACCOUNTS = layout<AccountRecord & { version: number }>(
   "accounts",

@@ -1,14 +1,18 @@
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
-import { ACCOUNTS, ADDED, KEPT, NOTICES, REQUESTS, type Layout } from "./layouts";
-import type { LoadedBook } from "./load";
+import type { Cells, Layout } from "./layout";
+import { ACCOUNTS, ADDED, KEPT, NOTICES, REQUESTS } from "./layouts";
+import type { KeptPart, LoadedBook } from "./load";
 
-type Fields = Record<string, unknown>;
+interface Batch {
+  owners: (number | string)[];
+  rows: Cells[];
+}
 
-const KEPT_PARTS = Object.keys(KEPT) as (keyof typeof KEPT)[];
+const KEPT_PARTS = Object.keys(KEPT) as KeptPart[];
 const ADDED_PARTS = Object.keys(ADDED) as (keyof typeof ADDED)[];
 // The account's own row comes last: as the main statement it is locked, and its version checked, before the others are written.
-const WRITE_ORDER = [...Object.values(KEPT), ...Object.values(ADDED), NOTICES, REQUESTS, ACCOUNTS];
+const WRITE_ORDER: Layout[] = [...Object.values(KEPT), ...Object.values(ADDED), NOTICES, REQUESTS, ACCOUNTS];
 
 // A version that is not the one read becomes null, which the column refuses, and so the whole statement fails.
 const NEXT_VERSION = "version = case when accounts.version = excluded.version then accounts.version + 1 end";
@@ -55,45 +59,47 @@ function statementFor(layouts: Layout[], isSingle: boolean): string {
   return text;
 }
 
-function hasChanged({ fields }: Layout, row: Fields, before: Fields | undefined): boolean {
-  return before === undefined || fields.some(({ name }) => row[name] !== before[name]);
+/**
+ * The driver's own array writer took a third of a batch's time. JSON's quoting suits PostgreSQL's arrays for any text
+ * without control characters, and members' own words reach here only inside JSON, where those are already escaped.
+ */
+function arrayLiteral(values: unknown[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
+function columnsOf({ fields }: Layout, { owners, rows }: Batch): unknown[][] {
+  const columns = fields.map(({ type }, index) =>
+    type === "json" || type === "jsonb"
+      ? rows.map((cells) => cells[index] && JSON.stringify(cells[index]))
+      : rows.map((cells) => cells[index]),
+  );
+  return [owners, ...columns];
 }
 
 /** Writes all that has changed in these books in one statement, or nothing if any was changed by someone else. */
 export async function saveBooks(db: Db, books: LoadedBook[]): Promise<void> {
-  const batches = new Map<Layout, { owners: (number | string)[]; rows: Fields[] }>();
-  function add(layout: Layout, owner: number | string, row: object): void {
+  const batches = new Map<Layout, Batch>();
+  function add(layout: Layout, owner: number | string, record: unknown, before?: Cells): void {
+    const cells = layout.cellsOf(record);
+    if (before && cells.every((cell, index) => cell === before[index])) return;
     let batch = batches.get(layout);
     if (!batch) batches.set(layout, (batch = { owners: [], rows: [] }));
     batch.owners.push(owner);
-    batch.rows.push(row as Fields);
+    batch.rows.push(cells);
   }
 
   for (const { id, userId, book, original, request } of books) {
     add(ACCOUNTS, id, book.account);
-    for (const part of KEPT_PARTS) {
-      const [rows, before] = [book[part], original[part]] as unknown as [Fields[], Fields[]];
-      rows.forEach((row, index) => hasChanged(KEPT[part], row, before[index]) && add(KEPT[part], id, row));
-    }
-    for (const part of ADDED_PARTS) for (const row of book[part]) add(ADDED[part], id, row);
+    for (const part of KEPT_PARTS)
+      book[part].forEach((record, index) => add(KEPT[part], id, record, original[part][index]));
+    for (const part of ADDED_PARTS) for (const record of book[part]) add(ADDED[part], id, record);
     if (userId) for (const notice of book.notices) add(NOTICES, userId, notice);
     if (request) add(REQUESTS, id, request);
   }
 
   const layouts = WRITE_ORDER.filter((layout) => batches.has(layout));
   const isSingle = layouts.every((layout) => batches.get(layout)!.rows.length === 1);
-  const columns = layouts.flatMap((layout) => {
-    const { owners, rows } = batches.get(layout)!;
-    const values = layout.fields.map(({ name, type }) =>
-      type.startsWith("json")
-        ? rows.map((row) => row[name] && JSON.stringify(row[name]))
-        : rows.map((row) => row[name]),
-    );
-    return [owners, ...values];
-  });
-  await runPrepared(
-    db,
-    statementFor(layouts, isSingle),
-    isSingle ? columns.map(([value]) => value) : columns,
-  );
+  const columns = layouts.flatMap((layout) => columnsOf(layout, batches.get(layout)!));
+  const values = columns.map((column) => (isSingle ? column[0] : arrayLiteral(column)));
+  await runPrepared(db, statementFor(layouts, isSingle), values);
 }
