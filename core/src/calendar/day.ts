@@ -1,3 +1,7 @@
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { lightFormat } from "date-fns/lightFormat";
+import { setDate } from "date-fns/setDate";
+
 /** A date in Japan, as `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
 /** Milliseconds since the epoch. */
@@ -61,7 +65,9 @@ export function addDays(day: Day, count: number): Day {
 
 /** A month past 12 rolls into later years. A day that the month lacks becomes its last day. */
 export function dayInMonth(year: number, month: number, dayOfMonth: number): Day {
-  return dayOf(Math.min(Date.UTC(year, month - 1, dayOfMonth), Date.UTC(year, month, 0)));
+  // date-fns counts in the machine's zone. Made and read there, at noon, a date is the same in any.
+  const first = new Date(year, month - 1, 1, 12);
+  return lightFormat(setDate(first, Math.min(dayOfMonth, getDaysInMonth(first))), "yyyy-MM-dd");
 }
 
 export function addMonths(day: Day, count: number): Day {
