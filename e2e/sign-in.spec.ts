@@ -95,6 +95,11 @@ test("signing out elsewhere reaches an idle phone through the socket", async ({ 
   await expect(app.button("Look around first")).toBeVisible();
 });
 
+test("a member who opens the sign-in address goes Home", async ({ server, app }) => {
+  await app.open("/sign-in", { as: await server.visitor.post("/auth/sign-up", HANA) });
+  await expect(app.tab("Home")).toHaveAttribute("aria-selected", "true");
+});
+
 test("an unknown address offers the way Home", async ({ server, app }) => {
   await app.open("/no/such/page", { as: await server.visitor.post("/auth/sign-up", HANA) });
   await expect(app.text("This page does not exist")).toBeVisible();

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { useStore } from "@/lib/storage/store";
-import { listen, liveConnected, type LiveEvent, watch } from "./socket";
+import { listen, type LiveEvent, watch } from "./socket";
 
 export function useLiveEvent<Type extends LiveEvent["type"]>(
   type: Type,
@@ -25,8 +24,4 @@ export function useWatchedCodes(codes: readonly string[]): void {
 /** For catching up on missed events. Queries on screen are reloaded already. */
 export function useReconnected(handler: () => void): void {
   useLiveEvent("reconnected", handler);
-}
-
-export function useLiveConnected(): boolean {
-  return useStore(liveConnected);
 }

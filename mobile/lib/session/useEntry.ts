@@ -1,10 +1,11 @@
 import { getMembership, type signIn } from "@kotsubu/core/api/auth";
 import type { Reply } from "@kotsubu/core/api/endpoint";
 import { router, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
 import { queryClient, queryKeyOf } from "@/lib/api/cache";
 import { call } from "@/lib/api/call";
 import { goBack } from "@/lib/components/goBack";
-import { beginSession } from "./token";
+import { beginSession, sessionToken } from "./token";
 import { writeSecret } from "./vault";
 
 interface Entry {
@@ -18,6 +19,12 @@ interface Entry {
 export function useEntry(): Entry {
   const asked = useLocalSearchParams().next;
   const next = asked === "open-account" || asked === "link" ? asked : undefined;
+
+  // A browser's history or a bookmark can bring a member back to these forms.
+  useEffect(() => {
+    if (sessionToken.get() !== null) router.replace("/");
+  }, []);
+
   return {
     next,
     switchTo: (pathname) => router.replace({ pathname, params: next && { next } }),
