@@ -16,6 +16,7 @@ const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 // Reading and writing dates is the slowest part of a plan's run, and few distinct days are ever asked for.
 const daysByNumber = new Map<number, Day>();
 const midnights = new Map<Day, Instant>();
+const wholeMinutes = new Map<number, string>();
 
 export function dayOf(instant: Instant): Day {
   const dayNumber = Math.floor((instant + JAPAN_OFFSET_MS) / DAY_MS);
@@ -51,7 +52,18 @@ export function instantOf(day: Day, hour = 0, minute = 0): Instant {
 
 /** `2025-01-06T09:00:00+09:00`, with milliseconds only when there are any. */
 export function isoOf(instant: Instant): string {
-  return new Date(instant + JAPAN_OFFSET_MS).toISOString().replace(/(\.000)?Z$/, "+09:00");
+  const day = dayOf(instant);
+  const sinceMidnightMs = instant - instantOf(day);
+  // Charts ask for thousands of days at the same few times.
+  let time = wholeMinutes.get(sinceMidnightMs);
+  if (time === undefined) {
+    time = new Date(sinceMidnightMs)
+      .toISOString()
+      .slice(10)
+      .replace(/(\.000)?Z$/, "+09:00");
+    if (sinceMidnightMs % MINUTE_MS === 0) wholeMinutes.set(sinceMidnightMs, time);
+  }
+  return day + time;
 }
 
 /** 0 is Sunday. */
