@@ -3,7 +3,8 @@ import { expect } from "vitest";
 import { cycleStatus } from "../../src/cycle/status";
 import { verifyLedger } from "../../src/ledger/verify";
 import { withRequestId } from "../support/client";
-import { buying, flatPrices, jst, planning, selling, test } from "./support";
+import { flatPrices } from "../support/prices";
+import { buying, jst, planning, selling, test } from "./support";
 
 async function withFund(
   start,

@@ -1,4 +1,3 @@
-import { Calendar } from "@kotsubu/core/calendar/business";
 import { expect, test as base } from "vitest";
 import { verifyLedger } from "../../src/ledger/verify";
 import { withRequestId } from "../support/client";
@@ -16,14 +15,6 @@ export const test = base.extend<{ start: (now: string) => Promise<TestServer> }>
     expect(problems).toEqual([]);
   },
 });
-
-/** The same price on each business day of a span. */
-export function flatPrices(from: string, to: string, price: number) {
-  const calendar = new Calendar();
-  const prices = {};
-  for (let day = calendar.onOrAfter(from); day <= to; day = calendar.shift(day, 1)) prices[day] = price;
-  return prices;
-}
 
 export const buying = (code, size, account = "taxable") =>
   withRequestId({ code, side: "buy", account, acceptProspectus: true, ...size });
