@@ -48,8 +48,7 @@ export function useLiveFeed(choice: FeedChoice): LiveFeed {
   );
   const waitingCount = Math.min(new Set(newer.map(({ id }) => id)).size, FEED_PAGE_SIZE);
 
-  async function showNewest(): Promise<void> {
-    const { data: page, error } = await peek();
+  async function startFrom({ data: page, error }: Awaited<ReturnType<typeof peek>>): Promise<void> {
     if (error || !page) return void (await query.refetch());
     const queryKey = [...queryKeyOf(listPosts, parts), "paged"];
     await queryClient.cancelQueries({ queryKey });
@@ -57,6 +56,7 @@ export function useLiveFeed(choice: FeedChoice): LiveFeed {
     setTop(page.items[0]?.position);
     setEdition((count) => count + 1);
   }
+  const showNewest = (): Promise<void> => peek().then(startFrom);
 
   // There is no place to keep in an empty list, and nobody wants their own post behind a pill.
   const dueId = (posts?.length === 0 ? newer[0] : newer.find(({ authorId }) => authorId === myId))?.id;
