@@ -14,18 +14,30 @@ export function searchValues(typed: string): [string, string[]] {
   return [words.join(" "), words.map((word) => `%${word}%`)];
 }
 
+const POSTS_READ_DIRECTLY = 1000;
+
 /**
- * Goes through the index shelf by shelf from the cursor, and stops at a full page. `searchValues` are the
- * parameters from number `first`. `+ 0` keeps the planner from walking every post in order instead.
+ * A common word fills its page from the posts just under the cursor. For a rarer one the search goes on through
+ * the index, shelf by shelf, until the page is full. `searchValues` are the parameters from number `first`.
+ * `+ 0` keeps the planner from walking every post in order instead.
  */
 export function searchSql(condition: string, first: number): string {
+  const matches = `f.search_text like all($${first + 1}) and ${condition}`;
+  const edge = "(select position from edge)";
   return `
-    select found.position
-    from generate_series(least($2::bigint, (select max(position) from posts)) >> 13, 0, -1) as shelf
+    with edge as materialized (
+      select min(position) as position from (
+        select position from posts where listed and position < $2 order by position desc limit ${POSTS_READ_DIRECTLY}
+      ) recent
+    )
+    (select f.position from posts f where f.position < $2 and f.position >= ${edge} and ${matches}
+     order by f.position desc limit $3)
+    union all
+    select found.position from generate_series(${edge} >> 16, 0, -1) as shelf
     cross join lateral (
       select f.position from posts f
-      where search_keys(f.position >> 13, f.search_text) @> search_keys(shelf, $${first})
-        and f.search_text like all($${first + 1}) and f.position + 0 < $2 and ${condition}
+      where search_keys(f.position >> 16, f.search_text) @> search_keys(shelf, $${first})
+        and f.position + 0 < ${edge} and ${matches}
       order by f.position + 0 desc limit $3
     ) found
     limit $3`;

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { withRequestId } from "../support/client";
 import { startTestServer, type TestServer } from "../support/server";
-import { idsOf, newMembers, noticesOf, refusalOf, reply, write } from "./support";
+import { bury, idsOf, newMembers, noticesOf, refusalOf, reply, write } from "./support";
 
 let server: TestServer;
 beforeAll(async () => {
@@ -140,6 +140,8 @@ describe("search", () => {
     const me = await server.newMember();
     const airline = await write(me, "日本航空の優待とＮＩＳＡのインデックス");
     const tagged = await write(me, "My first share", { code: "7203" });
+    // Recent posts are read directly; these must be found through the index.
+    await bury(server, me);
     const found = async (q) => idsOf(await server.visitor.get(`/posts?q=${encodeURIComponent(q)}`));
     for (const q of ["航空", "優", "nisa", "ｲﾝﾃﾞｯｸｽ", "いんでっくす　優待"])
       expect(await found(q), q).toEqual([airline.id]);

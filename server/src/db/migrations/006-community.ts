@@ -40,7 +40,7 @@ create index on posts (author_id, position) where parent_id is null;
 create index on posts (parent_id, position) where parent_id is not null;
 
 -- Japanese has no spaces, so text is indexed by each pair of characters, each kanji and each three Latin letters.
--- A key also holds its post's shelf (8,192 posts), so that a search reads the newest shelves only.
+-- A key also holds its post's shelf (65,536 posts), so that a search reads the newest shelves only.
 create function search_keys(shelf bigint, folded text) returns integer[]
 language plpgsql immutable strict parallel safe cost 10000 as $$
 declare
@@ -67,7 +67,7 @@ begin
   end loop;
   return keys;
 end $$;
-create index posts_search on posts using gin (search_keys(position >> 13, search_text))
+create index posts_search on posts using gin (search_keys(position >> 16, search_text))
   with (fastupdate = off) where listed;
 
 create table likes (
