@@ -47,13 +47,21 @@ test("unlinking pauses plans, and linking again finds the money as it was left",
   expect((await member.get("/plans")).items).toMatchObject([{ status: "paused" }, { status: "paused" }]);
 });
 
-test("deleting an account erases the person, cancels plans and keeps the trade records", async () => {
+test("once nothing would be stranded, deleting an account erases the person, cancels plans and keeps the trade records", async () => {
   const member = await saver();
   await member.put("/favourites/F", { alertsOn: false });
   await member.post("/posts", withRequestId({ kind: "memo", body: "My first ¥100" }));
   expect((await member.send("POST", "/me/delete", { password: "not it" })).body.code).toBe("wrong_password");
   expect((await server.visitor.get("/posts?feed=latest")).items).toHaveLength(1);
 
+  const refusalOfDeleting = async () =>
+    (await member.send("POST", "/me/delete", { password: PASSWORD })).body.code;
+  expect(await refusalOfDeleting()).toBe("account_not_empty");
+  await member.post("/withdrawals", withRequestId({ amountYen: 900, password: PASSWORD }));
+  await member.post("/orders", withRequestId({ code: "F", side: "sell", account: "taxable", all: true }));
+  expect(await refusalOfDeleting()).toBe("account_not_empty");
+  await server.moveClock("2027-01-19T07:00:00+09:00");
+  await member.post("/withdrawals", withRequestId({ amountYen: 100, password: PASSWORD }));
   await member.post("/me/delete", { password: PASSWORD });
   await server.moveClock("2027-01-20T22:00:00+09:00");
 
@@ -73,7 +81,7 @@ test("deleting an account erases the person, cancels plans and keeps the trade r
   }
   expect(await rowsOf("users")).toMatchObject([{ displayName: "", bio: null }]);
   expect(await rowsOf("plans")).toMatchObject([{ status: "cancelled" }, { status: "cancelled" }]);
-  expect(await rowsOf("orders")).toMatchObject([{ state: "executed", units: 100 }]);
+  expect(await rowsOf("orders")).toMatchObject(Array(2).fill({ state: "executed", units: 100 }));
   expect((await verifyLedger(server.context.db)).problems).toEqual([]);
 
   const namesake = await newcomer(server, member.loginId);

@@ -11,6 +11,10 @@ export const ACCOUNT_REFUSALS = {
   display_name_invalid: [422, "Enter a name of 1 to 20 characters"],
   bio_too_long: [422, "Keep the bio to 160 characters"],
   link_required: [403, "Open or link an account first"],
+  account_not_empty: [
+    422,
+    "This login is the only way into your brokerage account. Sell what you hold, wait for any dividend due and withdraw your cash first",
+  ],
   link_expired: [409, "Re-link account"],
   account_taken: [422, "This brokerage account is linked to another member"],
   already_linked: [422, "You already have a linked account; unlink it first"],

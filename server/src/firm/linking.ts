@@ -18,6 +18,8 @@ export interface Linking {
     context: Context,
     login: { userId: string; loginId: string; password: string },
   ): Promise<number | null>;
+  /** Accounts whose holder could no longer reach them if this member were deleted. */
+  accountsOnlyOpenedBy(db: Db, userId: string): Promise<number[]>;
   /** The path, on this server's origin, of the page that asks for consent. */
   askConsent(trx: Db, request: ConsentRequest): Promise<string>;
   /** The account that the holder agreed to link; otherwise whether they refused or have yet to answer. */

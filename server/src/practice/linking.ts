@@ -1,10 +1,13 @@
 import { hash, randomBytes } from "node:crypto";
 import { showPracticeConsent } from "@kotsubu/core/api/link";
 import type { Linking } from "../firm/linking";
-import { signInAtPracticeFirm } from "./logins";
+import { keysOfOwnAccounts, signInAtPracticeFirm } from "./logins";
 
 export const PRACTICE_LINKING: Linking = {
   signIn: signInAtPracticeFirm,
+
+  accountsOnlyOpenedBy: async (db, userId) =>
+    (await keysOfOwnAccounts(db, userId)).map(({ accountId }) => accountId),
 
   async askConsent(trx, { look, ...request }) {
     const ticket = randomBytes(32).toString("base64url");

@@ -64,16 +64,16 @@ function keyOfLogin(db: Db, loginId: string): Promise<Key | undefined> {
 }
 
 /** An account opened in the app has no login of its own: its holder's Kotsubu login opens it, for them alone. */
-async function keyOfOwnAccount(db: Db, userId: string, loginId: string): Promise<Key | undefined> {
-  const { rows } = await sql<Key>`
-    select held.account_id, c.password_hash
+export async function keysOfOwnAccounts(db: Db, userId: string): Promise<(Key & { loginId: string })[]> {
+  const { rows } = await sql<Key & { loginId: string }>`
+    select held.account_id, c.login_id, c.password_hash
     from credentials c join (
       select user_id, account_id from broker_links union select user_id, account_id from revoked_links
     ) held using (user_id)
-    where c.user_id = ${userId} and c.login_id = ${loginId}
+    where c.user_id = ${userId}
       and not exists (select from practice_logins p where p.account_id = held.account_id)
-    order by held.account_id desc limit 1`.execute(db);
-  return rows[0];
+    order by held.account_id desc`.execute(db);
+  return rows;
 }
 
 /** Kept under a password that nobody knows, so that only this member reaches it. */
@@ -97,7 +97,7 @@ export const signInAtPracticeFirm: Linking["signIn"] = async (context, { userId,
   if (context.demo && isSample) return sampleAccountOf(context, userId);
   for (const key of [
     await keyOfLogin(context.db, loginId),
-    await keyOfOwnAccount(context.db, userId, loginId),
+    (await keysOfOwnAccounts(context.db, userId)).find((own) => own.loginId === loginId),
   ]) {
     if (await passwordMatches(key?.passwordHash, password)) return key!.accountId;
   }

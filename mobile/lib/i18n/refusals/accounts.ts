@@ -13,6 +13,8 @@ export const ACCOUNT_JA: Record<keyof typeof ACCOUNT_REFUSALS, string> = {
   display_name_invalid: "名前を1〜20文字で入力してください",
   bio_too_long: "自己紹介は160文字以内にしてください",
   link_required: "先に口座を開設するか、連携してください",
+  account_not_empty:
+    "この証券口座は、このログインからしか開けません。保有分を売却し、未払いの配当を受け取り、出金してから削除してください",
   link_expired: "口座を再連携してください",
   account_taken: "この証券口座は、ほかのメンバーに連携されています",
   already_linked: "すでに口座を連携しています。先に連携を解除してください",
