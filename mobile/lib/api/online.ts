@@ -8,7 +8,8 @@ import { SERVER_URL } from "./address";
 NetInfo.configure({
   reachabilityUrl: SERVER_URL + getHealth.path,
   reachabilityMethod: "GET",
-  reachabilityTest: async (response) => response.ok,
+  // Reading the body frees the connection, and tells our answer from a Wi-Fi sign-in page.
+  reachabilityTest: async (response) => response.ok && (await response.json()).ok === true,
   reachabilityShortTimeout: 3000,
   useNativeReachability: false,
 });
