@@ -13,6 +13,8 @@ interface OpenOptions {
 
 /** Waits until the fonts are in and a sheet or a press has stopped moving. */
 async function settle(page: Page) {
+  // A page with nothing drawn yet would pass every check.
+  await page.locator("[role=main]").first().waitFor({ state: "attached" });
   await page.evaluate(async () => {
     await document.fonts.ready;
     let before, after;

@@ -33,6 +33,23 @@ async function memberOf(server) {
   return server.visitor.post("/auth/sign-in", { loginId, password });
 }
 
+/** Playwright's own "networkidle" can come and go before a slow machine has drawn anything. */
+function watchLoading(page) {
+  const pending = new Set();
+  let begun = 0;
+  page.on("request", (request) => request.url().endsWith("/health") || (pending.add(request), begun++));
+  for (const end of ["requestfinished", "requestfailed"]) page.on(end, (request) => pending.delete(request));
+  return async () => {
+    await page.locator("[role=main]").first().waitFor({ state: "attached", timeout: 60_000 });
+    for (let seen; seen !== begun || pending.size > 0;) {
+      seen = begun;
+      await page.evaluate(
+        () => new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 500)),
+      );
+    }
+  };
+}
+
 const server = await startTestServer({ demo: true });
 const browser = await chromium.launch(LAUNCH_OPTIONS);
 try {
@@ -46,14 +63,16 @@ try {
       });
       const page = await context.newPage();
       page.on("pageerror", (error) => console.log(`${path} crashed: ${error.message}`));
+      const loaded = watchLoading(page);
       const app = appOn(page, server.url);
       await app.open(path, { as, ...variant });
-      await page.waitForLoadState("networkidle");
+      await loaded();
       for (const name of values.click)
         await page
           .getByRole("button", { name: new RegExp(name) })
           .first()
           .click();
+      await loaded();
       await app.settle();
       pictures.push(await page.screenshot());
       const faults = [

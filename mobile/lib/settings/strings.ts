@@ -92,7 +92,7 @@ export const useSettingsStrings = defineStrings({
     amountsHiddenHint: "人目のある場所で、残高を伏せて表示します",
     more: "通知とコミュニティ",
     alerts: "値動きの通知",
-    blocked: "ブロック・ミュート中のメンバー",
+    blocked: "ブロックとミュート",
     terms: "コミュニティ規約",
     moderation: "モデレーターモード",
     security: "セキュリティ",
