@@ -11,12 +11,14 @@ export function launch(args: string[], environment: object, nodeArgs: string[] =
   const child = spawn(process.execPath, [...nodeArgs, MAIN, ...args], {
     env: { PATH: process.env.PATH, ...environment },
   });
-  const run = { child, output: "", ended: once(child, "close").then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (run.output += text));
-  onTestFinished(async () => {
+  const ended = once(child, "close").then(([code]) => code);
+  async function kill() {
     child.kill("SIGKILL");
-    await run.ended;
-  });
+    await ended;
+  }
+  const run = { child, output: "", ended, kill };
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (run.output += text));
+  onTestFinished(kill);
   return run;
 }
 
