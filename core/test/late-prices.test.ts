@@ -49,6 +49,17 @@ test("a first purchase keeps its distribution when a later one has its NAV soone
   expect(account.book.dividends.map(({ quantity }) => quantity)).toEqual([10_000]);
 });
 
+test("a distribution dated on a closed day takes the next NAV, and holds up no order", () => {
+  const actions = [{ kind: "distribution", day: "2027-01-16", yenPerBasis: 100 }];
+  const account = saver({ now: "2027-01-12 10:00", cashYen: 100_000, actions });
+  account.buy({ amountYen: 10_000 });
+  account.moveTo("2027-01-18 10:00");
+  const later = account.buy({ amountYen: 5_000 });
+  account.moveTo("2027-01-18 21:00");
+  expect(later.state).toBe("executed");
+  expect(account.book.dividends).toMatchObject([{ quantity: 10_000, paidOn: "2027-01-18" }]);
+});
+
 test("a close that comes after a split does not sell twice the shares at the old price", () => {
   const account = saver({
     now: "2027-01-12 16:00",

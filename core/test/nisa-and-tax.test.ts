@@ -146,7 +146,13 @@ describe("tax", () => {
 });
 
 test("an order that counts next year, in room that comes back then, takes none of this year's", () => {
-  const year = (year, growthYen, growthFreedYen = 0) => ({ year, growthYen, growthFreedYen, tsumitateYen: 0, tsumitateFreedYen: 0 });
+  const year = (year, growthYen, growthFreedYen = 0) => ({
+    year,
+    growthYen,
+    growthFreedYen,
+    tsumitateYen: 0,
+    tsumitateFreedYen: 0,
+  });
   const years = [year(2028, 11_000_000), year(2029, 0, 2_000_000)];
   expect(remainingAllowanceYen([...years, year(2030, 2_000_000)], "growth", 2029)).toBe(1_000_000);
   expect(remainingAllowanceYen([...years, year(2030, 2_400_000)], "growth", 2029)).toBe(600_000);

@@ -19,6 +19,11 @@ export function nextActionOf(holding: HoldingRecord, listing: Listing): Corporat
   return holding.units > 0 ? listing.actions.find(({ day }) => day > holding.actionsThrough) : undefined;
 }
 
+/** The day whose NAV a distribution is paid at. If the market was closed on its own day, none will ever come. */
+export function navDayOf({ calendar }: Market, listing: Listing, day: Day): Day {
+  return closeOn(listing, day) === null ? calendar.onOrAfter(day) : day;
+}
+
 function split(book: Book, holding: HoldingRecord, ratio: number): void {
   const { code, frame } = holding;
   post(book, {
@@ -107,10 +112,12 @@ function distribute(book: Book, market: Market, holding: HoldingRecord, day: Day
 
 /** Applies one day's actions to a holding. A dividend is counted on the shares before that day's split. */
 export function applyActions(book: Book, market: Market, holding: HoldingRecord, day: Day): void {
-  const actions = listingOf(market, holding.code).actions.filter((action) => action.day === day);
+  const listing = listingOf(market, holding.code);
+  const actions = listing.actions.filter((action) => action.day === day);
   holding.actionsThrough = day;
   for (const action of actions) {
-    if (action.kind === "distribution") distribute(book, market, holding, day, action.yenPerBasis);
+    if (action.kind === "distribution")
+      distribute(book, market, holding, navDayOf(market, listing, day), action.yenPerBasis);
     if (action.kind === "dividend") {
       const { yenPerShare: rate, payDay: paidOn } = action;
       const grossYen = valueYen("jp_stock", holding.units, rate, "down");

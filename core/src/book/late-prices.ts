@@ -1,6 +1,6 @@
 import { dayOf, type Day } from "../calendar/day";
 import { closeOn } from "../market/prices";
-import { nextActionOf } from "./actions";
+import { navDayOf, nextActionOf } from "./actions";
 import { listingOf, todayOf, type Book, type Fill, type Market } from "./book";
 import type { OrderRecord } from "./records";
 
@@ -27,7 +27,7 @@ export function withUnpricedDistributions(book: Book, market: Market, behindOrde
     if (holding.units === 0) continue;
     const listing = listingOf(market, holding.code);
     const action = nextActionOf(holding, listing);
-    if (action?.kind === "distribution" && closeOn(listing, action.day) === null)
+    if (action?.kind === "distribution" && closeOn(listing, navDayOf(market, listing, action.day)) === null)
       holdUp(holdups, holding.code, action.day);
   }
   return holdups;

@@ -2,7 +2,7 @@ import { HOUR_MS, instantOf, type Instant } from "../calendar/day";
 import { navKnownAt, planRunAt } from "../calendar/hours";
 import { closeKnownAt } from "../market/prices";
 import { dueDateOf } from "../plans/schedule";
-import { applyActions, nextActionOf, payDividend } from "./actions";
+import { applyActions, navDayOf, nextActionOf, payDividend } from "./actions";
 import { listingOf, type Book, type Market } from "./book";
 import { fillOrder, settleSale } from "./fills";
 import { noteUnpriced, usableFill, withUnpricedDistributions, type Holdups } from "./late-prices";
@@ -30,8 +30,12 @@ function isHeldUp(holdups: Holdups, code: string, at: Instant): boolean {
 }
 
 function actionStep(book: Book, market: Market, holding: HoldingRecord, holdups: Holdups): Step {
-  const action = nextActionOf(holding, listingOf(market, holding.code))!;
-  const at = action.kind === "distribution" ? navKnownAt(action.day) : instantOf(action.day);
+  const listing = listingOf(market, holding.code);
+  const action = nextActionOf(holding, listing)!;
+  const at =
+    action.kind === "distribution"
+      ? navKnownAt(navDayOf(market, listing, action.day))
+      : instantOf(action.day);
   if (isHeldUp(holdups, holding.code, at)) return { at, code: holding.code };
   return { at, run: () => applyActions(book, market, holding, action.day) };
 }

@@ -34,7 +34,10 @@ export function lifetimeUsedYen(
 export function remainingAllowanceYen(years: readonly NisaYear[], frame: NisaFrame, year: number): number {
   const limits = nisaLimitsIn(year);
   // Late in December some orders already count next year, when this year's sales have given their room back.
-  const thisYear = lifetimeUsedYen(years.filter((each) => each.year <= year), year);
+  const thisYear = lifetimeUsedYen(
+    years.filter((each) => each.year <= year),
+    year,
+  );
   const nextYear = lifetimeUsedYen(years, year + 1);
   const remainingYen = Math.min(
     limits.annualYen[frame] - annualUsedYen(years, frame, year),

@@ -88,5 +88,9 @@ export function revisePlan(
   const { terms } = listingOf(market, plan.fundCode);
   const nextDate = scheduledOnOrAfter(revised, market.calendar, terms, from);
   // Someone who asked to skip the next run still means the next run.
-  return { ...revised, nextDate, skippedRun: plan.skippedRun && dealingCalendar(market.calendar, terms).onOrAfter(nextDate) };
+  return {
+    ...revised,
+    nextDate,
+    skippedRun: plan.skippedRun && dealingCalendar(market.calendar, terms).onOrAfter(nextDate),
+  };
 }

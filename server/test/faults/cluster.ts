@@ -33,7 +33,19 @@ async function freePort() {
 export async function clusterIn(folder: string) {
   chmodSync(folder, 0o777);
   const [data, port] = [join(folder, "cluster"), await freePort()];
-  await runTool("initdb", "-D", data, "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
+  await runTool(
+    "initdb",
+    "-D",
+    data,
+    "-U",
+    "postgres",
+    "-A",
+    "trust",
+    "-E",
+    "UTF8",
+    "--no-locale",
+    "--no-sync",
+  );
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
   const start = () => runTool("pg_ctl", "start", "-D", data, "-l", join(folder, "log"), "-o", options);
   /** With no checkpoint, so that the next start recovers from the log. */

@@ -12,35 +12,44 @@ const SPARE_KILLS = 30;
 const ON_A_SERVER = process.env.KILLS ? ["PostgreSQL", "embedded"] : ["PostgreSQL"];
 const DATABASES = onPostgres ? ON_A_SERVER : ["embedded"];
 
-test.for(DATABASES)("kill -9 under load on %s loses nothing acknowledged, and nothing happens twice", { timeout: (KILLS + SPARE_KILLS) * 60_000 }, async (database) => {
-  const environment = { ...(await storageForTest({ embedded: database === "embedded" })), ...SAVERS_SETTINGS };
-  const dice = diceFrom(KILLS);
-  let server = await startServerProcess(environment);
-  const savers = await Savers.join(server, 30);
-  let [kills, midCycle] = [0, 0];
+test.for(DATABASES)(
+  "kill -9 under load on %s loses nothing acknowledged, and nothing happens twice",
+  { timeout: (KILLS + SPARE_KILLS) * 60_000 },
+  async (database) => {
+    const environment = {
+      ...(await storageForTest({ embedded: database === "embedded" })),
+      ...SAVERS_SETTINGS,
+    };
+    const dice = diceFrom(KILLS);
+    let server = await startServerProcess(environment);
+    const savers = await Savers.join(server, 30);
+    let [kills, midCycle] = [0, 0];
 
-  while (kills < KILLS || (midCycle === 0 && kills < KILLS + SPARE_KILLS)) {
-    const trading = savers.trade(server);
-    const began = performance.now();
-    expect(await savers.passDay(server)).toBe(true);
-    const acknowledgedNow = savers.now;
-    const cycleMs = performance.now() - began;
-    const passing = savers.passDay(server);
-    await setTimeout((cycleMs * dice.between(0, 60)) / 100);
-    await server.kill();
-    kills++;
-    expect(await trading).toBe(true);
-    const hadFinished = await passing;
+    while (kills < KILLS || (midCycle === 0 && kills < KILLS + SPARE_KILLS)) {
+      const trading = savers.trade(server);
+      const began = performance.now();
+      expect(await savers.passDay(server)).toBe(true);
+      const acknowledgedNow = savers.now;
+      const cycleMs = performance.now() - began;
+      const passing = savers.passDay(server);
+      await setTimeout((cycleMs * dice.between(0, 60)) / 100);
+      await server.kill();
+      kills++;
+      expect(await trading).toBe(true);
+      const hadFinished = await passing;
 
-    server = await startServerProcess(environment);
-    const { now } = await server.visitor.get("/service");
-    expect(hadFinished ? [savers.now] : [savers.now, acknowledgedNow]).toContain(now);
-    if (!hadFinished && now === savers.now) midCycle++;
-  }
-  expect(midCycle).toBeGreaterThan(0);
-  await savers.mustVerify(server, environment);
-  console.log(`${database}: ${kills} kills, ${midCycle} of them mid-cycle, ${savers.acknowledgedCount} requests.`);
-});
+      server = await startServerProcess(environment);
+      const { now } = await server.visitor.get("/service");
+      expect(hadFinished ? [savers.now] : [savers.now, acknowledgedNow]).toContain(now);
+      if (!hadFinished && now === savers.now) midCycle++;
+    }
+    expect(midCycle).toBeGreaterThan(0);
+    await savers.mustVerify(server, environment);
+    console.log(
+      `${database}: ${kills} kills, ${midCycle} of them mid-cycle, ${savers.acknowledgedCount} requests.`,
+    );
+  },
+);
 
 test("a run whose NAV is missing waits through a kill -9, and is then bought once", async () => {
   const environment = { ...(await storageForTest()), ...SAVERS_SETTINGS };

@@ -22,7 +22,10 @@ describe.runIf(onPostgres)("on PostgreSQL", { timeout: 300_000 }, () => {
     await stall.release();
     await passing;
 
-    expect(await Promise.all([savers.trade(servers[0], 10), savers.passDay(servers[1])])).toEqual([false, true]);
+    expect(await Promise.all([savers.trade(servers[0], 10), savers.passDay(servers[1])])).toEqual([
+      false,
+      true,
+    ]);
     await savers.mustVerify(servers[1], environment);
   });
 

@@ -8,7 +8,10 @@ const OPENING_YEN = 1_000_000_000;
 const PLAN_YEN = 100;
 const BUSY_COUNT = 8;
 
-export const SAVERS_SETTINGS = { PRACTICE_NOW: instantAt(at(FIRST_DAY, 22)), MEMBER_REQUESTS_PER_MINUTE: "1000000" };
+export const SAVERS_SETTINGS = {
+  PRACTICE_NOW: instantAt(at(FIRST_DAY, 22)),
+  MEMBER_REQUESTS_PER_MINUTE: "1000000",
+};
 
 const businessDays = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, n) => from + n).filter(isBusinessDay);
@@ -16,13 +19,15 @@ const sum = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
 const amountsOf = (records) => records.map(({ amountYen }) => amountYen).sort((a, b) => a - b);
 
 async function inGroups(items, work) {
-  for (let from = 0; from < items.length; from += 20) await Promise.all(items.slice(from, from + 20).map(work));
+  for (let from = 0; from < items.length; from += 20)
+    await Promise.all(items.slice(from, from + 20).map(work));
 }
 
 /** Whether it was acknowledged. No answer and a 503 are the only other outcomes allowed. */
 async function tryToPost(client, path: string, body: object) {
   const answer = await client.send("POST", path, body).catch(() => undefined);
-  if (answer && answer.status !== 200) expect(answer).toMatchObject({ status: 503, body: { code: "unavailable" } });
+  if (answer && answer.status !== 200)
+    expect(answer).toMatchObject({ status: 503, body: { code: "unavailable" } });
   return answer?.status === 200;
 }
 
@@ -37,7 +42,9 @@ export class Savers {
   private members = [];
 
   static async join(server, count: number, { withoutNav = "" } = {}) {
-    const days = businessDays(FIRST_DAY, FIRST_DAY + 3_000).map(nameOf).filter((day) => day !== withoutNav);
+    const days = businessDays(FIRST_DAY, FIRST_DAY + 3_000)
+      .map(nameOf)
+      .filter((day) => day !== withoutNav);
     // At this NAV a yen buys a unit.
     await server.addInstrument("FUND", {}, Object.fromEntries(days.map((day) => [day, 10_000])));
     const savers = new Savers();
@@ -93,11 +100,18 @@ export class Savers {
     for (const member of this.members.filter(({ unanswered }) => unanswered))
       expect(await this.sendOne(server, member)).toBe(true);
     expect(await this.passDay(server)).toBe(true);
-    const runDays = businessDays(FIRST_DAY + 1, this.today).map(nameOf).reverse();
+    const runDays = businessDays(FIRST_DAY + 1, this.today)
+      .map(nameOf)
+      .reverse();
     await inGroups(this.members, async ({ token, planId, done }) => {
       const { get } = server.as(token);
-      const sent = (wanted: string) => amountsOf(done.filter(({ path }) => path === wanted).map(({ body }) => body));
-      const [deposits, withdrawals, buys] = [[...sent("/deposits"), OPENING_YEN], sent("/withdrawals"), sent("/orders")];
+      const sent = (wanted: string) =>
+        amountsOf(done.filter(({ path }) => path === wanted).map(({ body }) => body));
+      const [deposits, withdrawals, buys] = [
+        [...sent("/deposits"), OPENING_YEN],
+        sent("/withdrawals"),
+        sent("/orders"),
+      ];
       const runs = await readAll(get, `/plans/${planId}/runs`);
       expect(runs.map(({ date, outcome }) => [date, outcome])).toEqual(runDays.map((day) => [day, "bought"]));
       if (done.length > 0) {

@@ -86,14 +86,19 @@ function inventShare(dice: Dice, terms, days: number[]) {
     }
     // Companies often split on the day that a share goes without its dividend.
     if (day > FIRST_DAY && dice.percent(share.splits.has(day) ? 30 : 1))
-      share.dividends.set(day, { rate: BigInt(dice.between(1, 3000)) * 100n, paidOn: day + dice.between(20, 70) });
+      share.dividends.set(day, {
+        rate: BigInt(dice.between(1, 3000)) * 100n,
+        paidOn: day + dice.between(20, 70),
+      });
     share.prices.set(day, BigInt(tenths) * 1000n);
   }
   return share;
 }
 
 export function inventMarket(dice: Dice) {
-  const days = Array.from({ length: LAST_DAY - FIRST_DAY + 11 }, (_, n) => FIRST_DAY - 10 + n).filter(isBusinessDay);
+  const days = Array.from({ length: LAST_DAY - FIRST_DAY + 11 }, (_, n) => FIRST_DAY - 10 + n).filter(
+    isBusinessDay,
+  );
   const funds = FUNDS.map((terms) => inventFund(dice, terms, days));
   const shares = SHARES.map((terms) => inventShare(dice, terms, days));
   return { funds, shares, all: [...funds, ...shares] };
@@ -119,7 +124,11 @@ export async function publish(operator, instrument) {
     await operator.post(`${path}/splits`, { day: nameOf(day), ratio: Number(ratio) });
   for (const [day, { rate, paidOn }] of instrument.dividends) {
     const recordDate = nameOf(businessDaysAfter(day, 1));
-    await operator.post(`${path}/dividends`, { recordDate, payDate: nameOf(paidOn), yenPerShare: yenOf(rate) });
+    await operator.post(`${path}/dividends`, {
+      recordDate,
+      payDate: nameOf(paidOn),
+      yenPerShare: yenOf(rate),
+    });
   }
   await operator.post(`${path}/prices`, priceFile(instrument, instrument.prices));
 }

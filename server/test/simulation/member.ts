@@ -10,7 +10,7 @@ import { firstWishesOf, wishOf } from "./wishes";
 
 // `digits` is the size of their sums. Hoarders reach NISA's lifetime limits, and the poor run out of cash.
 const TEMPERS = [
-  { digits: 7, hoards: true, standingPlan: { frequency: "weekly", dayOfWeek: 3, amount: 30_000n } },
+  { digits: 7, hoards: true, standingPlan: { frequency: "weekly", dayOfWeek: 3, amount: 12_000n } },
   { digits: 4 },
   { digits: 6, standingPlan: { frequency: "monthly", dayOfMonth: 31, amount: 400_000n } },
 ];
@@ -62,7 +62,11 @@ export class Member {
   private async repeatOldRequest() {
     const { path, body, reply } = this.dice.pick(this.accepted);
     const altered = this.dice.percent(30);
-    const answer = await this.send("POST", path, asJson(altered ? { ...body, amountYen: 987_654_321 } : body));
+    const answer = await this.send(
+      "POST",
+      path,
+      asJson(altered ? { ...body, amountYen: 987_654_321 } : body),
+    );
     mustHold(`An old ${path} request, sent again`, answer, altered ? { status: 409 } : reply);
     this.account.saw(altered ? "request ID reused" : "old request repeated");
   }
@@ -75,7 +79,9 @@ export class Member {
     const path = wish.path.replace(":id", (order ?? plan)?.id);
     const body = { ...wish.body, ...(once && { requestId: randomUUID() }) };
     const reply = await this.deliver(method, path, asJson(body), once);
-    this.diary.push(`${instantAt(account.now)} ${method} ${path} ${asJson(wish.body) ?? ""} → ${reply.body.error ?? reply.status}`);
+    this.diary.push(
+      `${instantAt(account.now)} ${method} ${path} ${asJson(wish.body) ?? ""} → ${reply.body.error ?? reply.status}`,
+    );
     if (this.diary.length > 12) this.diary.shift();
 
     let made;
@@ -84,7 +90,9 @@ export class Member {
     } catch (refusal) {
       if (!(refusal instanceof Refused)) throw refusal;
       if (reply.status === 422 && refusal.codes.includes(reply.body.code)) return;
-      throw new Disagreement(`The model refuses as ${refusal.codes.join(" or ")}; the server says ${asJson(reply)}`);
+      throw new Disagreement(
+        `The model refuses as ${refusal.codes.join(" or ")}; the server says ${asJson(reply)}`,
+      );
     }
     if (reply.status >= 300) throw new Disagreement(`The model accepts; the server says ${asJson(reply)}`);
     if (once) this.accepted.push({ path, body, reply });
@@ -99,18 +107,34 @@ export class Member {
     const { holdings, nisa, balances } = predictAssets(this.account);
     mustList("Holdings", assets.holdings, holdings);
     mustHold("Balances", assets, balances);
-    mustList("Allowances", assets.nisa.filter(({ year }) => year === nisa[0].year), nisa);
+    mustList(
+      "Allowances",
+      assets.nisa.filter(({ year }) => year === nisa[0].year),
+      nisa,
+    );
   }
 
   async checkHistory() {
     const { account } = this;
     const plans = await this.readAll("/plans");
     for (const plan of account.plans) {
-      mustList(`Runs of plan ${plan.id}`, await this.readAll(`/plans/${plan.id}/runs`), plan.runs.map(predictRun));
+      mustList(
+        `Runs of plan ${plan.id}`,
+        await this.readAll(`/plans/${plan.id}/runs`),
+        plan.runs.map(predictRun),
+      );
     }
-    mustList("Plans", plans, account.plans.map((plan) => ({ id: plan.id, ...predictPlan(account, plan) })));
+    mustList(
+      "Plans",
+      plans,
+      account.plans.map((plan) => ({ id: plan.id, ...predictPlan(account, plan) })),
+    );
     const paid = account.payouts.filter(({ day }) => day <= dayAt(account.now));
     mustList("Dividends", await this.readAll("/dividends"), paid.map(predictPayout));
-    mustList("Orders", await this.readAll("/orders"), account.orders.map((order) => predictOrder(account, order)));
+    mustList(
+      "Orders",
+      await this.readAll("/orders"),
+      account.orders.map((order) => predictOrder(account, order)),
+    );
   }
 }

@@ -34,7 +34,8 @@ export function predictOrder(account: Account, order) {
 }
 
 export function predictPlan(account: Account, plan) {
-  const inState = (state: string) => plan.runs.flatMap(({ order }) => (order?.state === state ? [order] : []));
+  const inState = (state: string) =>
+    plan.runs.flatMap(({ order }) => (order?.state === state ? [order] : []));
   const bought = inState("executed");
   const next = nextPurchase(account, plan);
   return {
@@ -54,7 +55,12 @@ export function predictRun({ day, order, outcome, reason }) {
   const date = nameOf(day);
   if (!order) return { date, outcome, reason };
   if (order.state === "cancelled") return { date, outcome: "skipped", reason: "order_cancelled" };
-  return { date, outcome: order.state === "open" ? "ordered" : "bought", amountYen: order.gross, frame: order.frame };
+  return {
+    date,
+    outcome: order.state === "open" ? "ordered" : "bought",
+    amountYen: order.gross,
+    frame: order.frame,
+  };
 }
 
 export function predictPayout({ instrument, frame, day, units, gross, special, tax, reinvested = false }) {

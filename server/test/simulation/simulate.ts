@@ -59,7 +59,10 @@ export async function simulate({ seed, memberCount, pace, server, restart = unde
   for (const instrument of market.all) await publish(server.operator, instrument);
   const members: Member[] = [];
   for (let index = 0; index < memberCount; index++) {
-    const headers = { authorization: `Bearer ${(await server.newMember()).token}`, "content-type": "application/json" };
+    const headers = {
+      authorization: `Bearer ${(await server.newMember()).token}`,
+      "content-type": "application/json",
+    };
     const send = async (method, path, body) => {
       const answer = await request(server.url + path, { method, headers, body, dispatcher });
       return { status: answer.statusCode, body: await answer.body.json() };

@@ -58,17 +58,21 @@ async function simulateOnNewServer(seed: number, seen: Map<string, number>) {
   expect(await runCommand(["verify"], environment)).toMatchObject({ code: 0 });
 }
 
-test("the server agrees with a separate model on every yen and unit", { timeout: OPERATIONS ? 0 : 600_000 }, async () => {
-  const seen = new Map<string, number>();
-  let nextSeed = FIRST_SEED;
-  async function simulateInTurn() {
-    do {
-      const seed = nextSeed++;
-      await simulateOnNewServer(seed, seen);
-      if (OPERATIONS) console.log(`Seed ${seed} agrees. Operations so far: ${seen.get("operation")}.`);
-    } while (seen.get("operation")! < OPERATIONS);
-  }
-  await Promise.all(Array.from({ length: SERVERS_AT_ONCE }, simulateInTurn));
-  if (OPERATIONS) console.log(Object.fromEntries(seen));
-  expect(RARE_SITUATIONS.filter((situation) => !seen.has(situation))).toEqual([]);
-});
+test(
+  "the server agrees with a separate model on every yen and unit",
+  { timeout: OPERATIONS ? 0 : 600_000 },
+  async () => {
+    const seen = new Map<string, number>();
+    let nextSeed = FIRST_SEED;
+    async function simulateInTurn() {
+      do {
+        const seed = nextSeed++;
+        await simulateOnNewServer(seed, seen);
+        if (OPERATIONS) console.log(`Seed ${seed} agrees. Operations so far: ${seen.get("operation")}.`);
+      } while (seen.get("operation")! < OPERATIONS);
+    }
+    await Promise.all(Array.from({ length: SERVERS_AT_ONCE }, simulateInTurn));
+    if (OPERATIONS) console.log(Object.fromEntries(seen));
+    expect(RARE_SITUATIONS.filter((situation) => !seen.has(situation))).toEqual([]);
+  },
+);

@@ -59,7 +59,11 @@ function toSell(member) {
   // A hoarder only nibbles at NISA, and so comes to its lifetime limits.
   const nibbles = hoards && frame !== "taxable";
   const part = (whole: bigint) =>
-    nibbles ? dice.size(1) * basisOf(instrument) / 10n : dice.percent(25) ? around(dice, whole) : (whole * dice.size(2)) / 100n;
+    nibbles
+      ? (dice.size(1) * basisOf(instrument)) / 10n
+      : dice.percent(25)
+        ? around(dice, whole)
+        : (whole * dice.size(2)) / 100n;
   const way = dice.pick(["units", instrument.isFund ? "amount" : "units", nibbles ? "units" : "all"]);
   const whole = way === "amount" ? worth(instrument, unsold, instrument.priceAt(account.now)) : unsold;
   const size = way === "all" || part(whole);
@@ -98,7 +102,9 @@ function scheduleFrom(dice) {
 const planAmount = ({ dice, digits }) => dice.size(digits - 2) * 5n + (dice.percent(90) ? 100n : 0n);
 const overflowFrom = (dice) => dice.pick(["none", "none", "growth", "taxable"]);
 const bonusFrom = (dice) =>
-  dice.percent(30) ? { months: [dice.between(1, 6), dice.between(7, 12)], amount: 100n + dice.size(5) } : null;
+  dice.percent(30)
+    ? { months: [dice.between(1, 6), dice.between(7, 12)], amount: 100n + dice.size(5) }
+    : null;
 
 function onTheWire({ amount, stepUp, bonus, ...rest }) {
   const asSent = bonus && { months: bonus.months, amountYen: bonus.amount };
@@ -141,7 +147,8 @@ function toChangePlan(member) {
   const resumeOn = dice.percent(70) ? dayAt(account.now) + dice.between(0, 20) : undefined;
   const skip = dice.percent(75);
   if (dice.between(1, 8 * pace) === 1) return act("cancel", {}, () => cancelPlan(plan));
-  if (dice.percent(plan.status === "paused" ? 50 : 3)) return act("resume", {}, () => resumePlan(account, plan));
+  if (dice.percent(plan.status === "paused" ? 50 : 3))
+    return act("resume", {}, () => resumePlan(account, plan));
   return dice.pick([
     edit({ amount: planAmount(member) }),
     edit(scheduleFrom(dice)),

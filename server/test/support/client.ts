@@ -65,10 +65,16 @@ export function clientFor(url: string) {
 export const withRequestId = (body: object) => ({ requestId: randomUUID(), ...body });
 
 /** Every page of a list. */
-export async function readAll(get: (path: string) => Promise<{ items; nextCursor }>, path: string, query = {}) {
+export async function readAll(
+  get: (path: string) => Promise<{ items; nextCursor }>,
+  path: string,
+  query = {},
+) {
   const items = [];
-  for (let cursor = ""; cursor !== null; ) {
-    const page = await get(`${path}?${new URLSearchParams({ ...query, limit: "500", ...(cursor && { cursor }) })}`);
+  for (let cursor = ""; cursor !== null;) {
+    const page = await get(
+      `${path}?${new URLSearchParams({ ...query, limit: "500", ...(cursor && { cursor }) })}`,
+    );
     items.push(...page.items);
     cursor = page.nextCursor;
   }

@@ -52,7 +52,9 @@ export class Account {
   }
 
   unsold({ instrument, frame, units }) {
-    const sales = this.open.filter((o) => o.side === "sell" && o.instrument === instrument && o.frame === frame);
+    const sales = this.open.filter(
+      (o) => o.side === "sell" && o.instrument === instrument && o.frame === frame,
+    );
     return units - total(sales.map((sale) => sale.units));
   }
 
@@ -60,7 +62,8 @@ export class Account {
   lifetime(year: number, frames: string[]) {
     let yen = 0n;
     for (const [each, { used, freed }] of this.years)
-      for (const frame of frames) yen += (each <= year ? used[frame] : 0n) - (each < year ? freed[frame] : 0n);
+      for (const frame of frames)
+        yen += (each <= year ? used[frame] : 0n) - (each < year ? freed[frame] : 0n);
     return yen;
   }
 

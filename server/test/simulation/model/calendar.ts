@@ -20,7 +20,9 @@ export const weekdayOf = (day: number) => (day + 4) % 7;
 
 export const isBusinessDay = remembered(
   (day) =>
-    weekdayOf(day) % 6 !== 0 && !(nameOf(day) in holidayJp.holidays) && !/(12-31|01-0[123])$/.test(nameOf(day)),
+    weekdayOf(day) % 6 !== 0 &&
+    !(nameOf(day) in holidayJp.holidays) &&
+    !/(12-31|01-0[123])$/.test(nameOf(day)),
 );
 
 export function firstDayFrom(day: number, suits: (day: number) => boolean) {

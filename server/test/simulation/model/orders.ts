@@ -85,7 +85,8 @@ export function acquire(account: Account, order) {
   const { instrument, frame, units, price, gross, fee } = order;
   const holding = account.holding(instrument, frame);
   const towards = price > holding.principal ? 1n : -1n;
-  holding.principal += towards * nearest(towards * (price - holding.principal) * units, holding.units + units);
+  holding.principal +=
+    towards * nearest(towards * (price - holding.principal) * units, holding.units + units);
   holding.units += units;
   holding.cost += frame === "taxable" ? gross + fee : gross;
   account.cash -= gross + fee;
@@ -95,7 +96,10 @@ export function acquire(account: Account, order) {
 function fillBuy(account: Account, order, price: bigint) {
   const { instrument, frame } = order;
   if (instrument.isFund) {
-    return acquire(account, Object.assign(order, { price, units: unitsWorth(instrument, order.gross, price) }));
+    return acquire(
+      account,
+      Object.assign(order, { price, units: unitsWorth(instrument, order.gross, price) }),
+    );
   }
   const gross = worth(instrument, order.units, price);
   const fee = feeOn(instrument, "buy", order.units, gross);

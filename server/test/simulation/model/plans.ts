@@ -1,5 +1,16 @@
 import type { Account } from "./account";
-import { at, dateOf, datesOf, dayAt, dealsOn, isBusinessDay, monthOf, nameOf, weekdayOf, yearOf } from "./calendar";
+import {
+  at,
+  dateOf,
+  datesOf,
+  dayAt,
+  dealsOn,
+  isBusinessDay,
+  monthOf,
+  nameOf,
+  weekdayOf,
+  yearOf,
+} from "./calendar";
 import { openOrder, refuseIf } from "./orders";
 
 function isChosenDay(plan, day: number) {
@@ -87,7 +98,8 @@ function change(plan, changes, broken) {
 
 export function editPlan(account: Account, plan, changes) {
   const dayField = { weekly: "dayOfWeek", monthly: "dayOfMonth" }[changes.frequency];
-  const isRescheduled = changes.frequency && (changes.frequency !== plan.frequency || changes[dayField] !== plan[dayField]);
+  const isRescheduled =
+    changes.frequency && (changes.frequency !== plan.frequency || changes[dayField] !== plan[dayField]);
   const today = dayAt(account.now);
   // A new schedule adds no run to a day that had none.
   const from = isRescheduled && !chosenDayFor(plan, today) ? Math.max(plan.start, today + 1) : plan.from;

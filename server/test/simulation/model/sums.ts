@@ -8,9 +8,11 @@ export const nearest = (top: bigint, bottom: bigint) => (2n * top + bottom) / (2
 export const upwards = (top: bigint, bottom: bigint) => (top + bottom - 1n) / bottom;
 
 export const basisOf = (instrument) => (instrument.isFund ? 10_000n : 1n);
-export const worth = (instrument, units: bigint, price: bigint) => nearest(units * price, basisOf(instrument) * YEN);
+export const worth = (instrument, units: bigint, price: bigint) =>
+  nearest(units * price, basisOf(instrument) * YEN);
 
-export const paidOn = (instrument, units: bigint, rate: bigint) => (units * rate) / (basisOf(instrument) * YEN);
+export const paidOn = (instrument, units: bigint, rate: bigint) =>
+  (units * rate) / (basisOf(instrument) * YEN);
 
 export function unitsWorth(fund, yen: bigint, nav: bigint) {
   const units = (yen * 10_000n * YEN) / nav;

@@ -20,7 +20,15 @@ function applyShareActions(account: Account, share, day: number) {
       const gross = paidOn(share, units, dividend.rate);
       const tax = frame === "taxable" ? taxOn(gross) : 0n;
       account.owed.push({ day: dividend.paidOn, yen: gross - tax, isSale: false });
-      account.payouts.push({ instrument: share, frame, day: dividend.paidOn, units, gross, special: 0n, tax });
+      account.payouts.push({
+        instrument: share,
+        frame,
+        day: dividend.paidOn,
+        units,
+        gross,
+        special: 0n,
+        tax,
+      });
       account.saw("dividend");
     }
     holding.units *= ratio ?? 1n;
@@ -38,7 +46,14 @@ function reinvest(account: Account, fund, day: number, frame: string, yen: bigin
   }
   const price = fund.prices.get(day);
   const terms = { instrument: fund, side: "buy", origin: "reinvestment", state: "executed", frame, fee: 0n };
-  const order = { ...terms, units: unitsWorth(fund, yen, price), price, gross: yen, pricedOn: day, settlesOn: day };
+  const order = {
+    ...terms,
+    units: unitsWorth(fund, yen, price),
+    price,
+    gross: yen,
+    pricedOn: day,
+    settlesOn: day,
+  };
   account.orders.push(order);
   acquire(account, order);
 }
@@ -61,12 +76,15 @@ function distribute(account: Account, holding, { day, rate }) {
   else account.saw("distribution in cash");
 }
 
-const comingDistribution = (account: Account, fund) => fund.distributions[(account.paidCounts[fund.code] ??= 0)];
+const comingDistribution = (account: Account, fund) =>
+  fund.distributions[(account.paidCounts[fund.code] ??= 0)];
 
 function payDistribution(account: Account, fund, lastDay: number) {
   const coming = comingDistribution(account, fund);
   if (!(coming?.day <= lastDay)) return false;
-  const holdings = ["taxable", "growth", "tsumitate"].map((frame) => account.holding(fund, frame)).filter(({ units }) => units > 0n);
+  const holdings = ["taxable", "growth", "tsumitate"]
+    .map((frame) => account.holding(fund, frame))
+    .filter(({ units }) => units > 0n);
   if (account.open.some(({ instrument, pricedOn }) => instrument === fund && pricedOn < coming.day)) {
     account.saw("distribution behind an order's late NAV");
     return false;
@@ -80,7 +98,10 @@ function payDistribution(account: Account, fund, lastDay: number) {
 function fillFundOrder(account: Account, lastDay: number) {
   const order = account.open.find(
     ({ instrument, pricedOn }) =>
-      instrument.isFund && pricedOn <= lastDay && instrument.prices.has(pricedOn) && !(pricedOn >= comingDistribution(account, instrument)?.day),
+      instrument.isFund &&
+      pricedOn <= lastDay &&
+      instrument.prices.has(pricedOn) &&
+      !(pricedOn >= comingDistribution(account, instrument)?.day),
   );
   if (!order) return false;
   if (account.now > at(order.pricedOn, 21)) account.saw("fill at a late NAV");
