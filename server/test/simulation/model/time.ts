@@ -16,8 +16,8 @@ function applyShareActions(account: Account, share, day: number) {
   if (!ratio && !dividend) return;
   for (const holding of account.holdingsOf(share)) {
     const { frame, units } = holding;
-    if (dividend) {
-      const gross = paidOn(share, units, dividend.rate);
+    const gross = paidOn(share, units, dividend?.rate ?? 0n);
+    if (gross > 0n) {
       const tax = frame === "taxable" ? taxOn(gross) : 0n;
       account.owed.push({ day: dividend.paidOn, yen: gross - tax, isSale: false });
       account.payouts.push({
