@@ -52,6 +52,37 @@ test("a timed-out order, retried after a restart, is placed once", async ({ serv
   expect(await ordersOf(member)).toHaveLength(2);
 });
 
+test("an unconfirmed order outlasts the session, for its own member only", async ({ server, app, page }) => {
+  const member = await linkedMember(server, { cashYen: 10_000 });
+  const other = await linkedMember(server, { cashYen: 7000 });
+  async function signInAs({ loginId }) {
+    await app.button("Sign in").click();
+    await app.field("Login ID").fill(loginId);
+    await app.field("Password").fill(PASSWORD);
+    await app.field("Password").press("Enter");
+    await expect(app.button("History")).toBeVisible();
+  }
+  await interceptOnce(page, "/orders", loseReply);
+  await app.open(`/trade/${SHARE}`, { as: member });
+  await placeOneShare({ app, page });
+  await expect(app.button("Retry")).toBeVisible();
+  await member.post("/auth/sign-out-everywhere");
+
+  await signInAs(other);
+  await expect(app.button("Check it")).toBeHidden();
+  await other.post("/auth/sign-out-everywhere");
+
+  await signInAs(member);
+  await app.button("Check it").click();
+  await app.button("Retry").click();
+  await expect(page).toHaveURL(/\/order\//);
+  const { token } = await server.visitor.post("/auth/sign-in", {
+    loginId: member.loginId,
+    password: PASSWORD,
+  });
+  expect(await ordersOf(server.as(token))).toHaveLength(1);
+});
+
 test("a 5xx makes no order, and the retry makes one", async ({ server, app, page }) => {
   const member = await server.newMember({ cashYen: 10_000 });
   await interceptOnce(page, "/orders", (route) => route.fulfill({ status: 502, body: "Bad gateway" }));

@@ -7,9 +7,9 @@ import { refresh } from "@/lib/api/cache";
 import type { Parts } from "@/lib/api/call";
 import { useApiMutation } from "@/lib/api/hooks";
 import { newRequestId } from "@/lib/api/requestId";
-import { memberDisk } from "@/lib/storage/disk";
 import { createStore, useStore } from "@/lib/storage/store";
 import { haptics } from "@/lib/theme/haptics";
+import { useSlotPlace } from "./slots";
 
 export type BodyOf<E extends Endpoint> =
   Sent<E> extends { body: infer Body } ? Omit<Body, "requestId"> : never;
@@ -44,15 +44,14 @@ interface SendOptions<E extends Endpoint> {
 // Kept outside the screen, which can be closed and opened again while its request is on its way.
 const flights = createStore<Record<string, "first" | "retry" | undefined>>({});
 
-const keyOf = (slot: string): string => `unconfirmed.${slot}`;
-
 function savedIn<Body>(stored: string | undefined): Saved<Body> | null {
   return stored ? (JSON.parse(stored) as Saved<Body>) : null;
 }
 
 /** The body that waits in a slot, for pointing the member back to it from another screen. */
 export function useUnconfirmed<Body>(slot: string): Body | null {
-  const [stored] = useMMKVString(keyOf(slot), memberDisk);
+  const { disk, key } = useSlotPlace(slot);
+  const [stored] = useMMKVString(key, disk);
   return useStore(flights)[slot] === "first" ? null : (savedIn<Body>(stored)?.body ?? null);
 }
 
@@ -66,7 +65,7 @@ export function useSendOnce<E extends Endpoint>(
   declared: E,
   { slot, params, refreshes, onSent }: SendOptions<E>,
 ): Sender<BodyOf<E>> {
-  const key = keyOf(slot);
+  const { disk, key } = useSlotPlace(slot);
   const waiting = useUnconfirmed<BodyOf<E>>(slot);
   const { mutateAsync } = useApiMutation(declared, { refreshes });
   const isSending = useStore(flights)[slot] !== undefined;
@@ -88,16 +87,16 @@ export function useSendOnce<E extends Endpoint>(
     if (flights.get()[slot]) return;
     if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
     const kept = { ...(body as object), password: undefined };
-    const earlier = savedIn(memberDisk.getString(key));
+    const earlier = savedIn(disk.getString(key));
     const isRetry = earlier !== null && JSON.stringify(earlier.body) === JSON.stringify(kept);
     const requestId = isRetry ? earlier.requestId : newRequestId();
     setError(null);
     flights.set({ ...flights.get(), [slot]: isRetry ? "retry" : "first" });
-    memberDisk.set(key, JSON.stringify({ requestId, body: kept }));
+    disk.set(key, JSON.stringify({ requestId, body: kept }));
     try {
       const parts = { params, body: { ...(body as object), requestId } };
       const reply = await mutateAsync(parts as unknown as Parts<E>);
-      memberDisk.remove(key);
+      disk.remove(key);
       haptics.success();
       if (onScreen.current) onSent(reply);
     } catch (thrown) {
@@ -106,7 +105,7 @@ export function useSendOnce<E extends Endpoint>(
       // After a lost reply the write may have happened, and after a refusal the screen was likely out of date.
       reload();
       if (thrown.uncertain) return;
-      if (!isRetry || provesNothingHappened(thrown)) memberDisk.remove(key);
+      if (!isRetry || provesNothingHappened(thrown)) disk.remove(key);
       setError(thrown);
     } finally {
       flights.set({ ...flights.get(), [slot]: undefined });
@@ -120,7 +119,7 @@ export function useSendOnce<E extends Endpoint>(
     unconfirmed: waiting,
     retry: () => void (waiting && send(waiting)),
     discard: () => {
-      memberDisk.remove(key);
+      disk.remove(key);
       setError(null);
       reload();
     },

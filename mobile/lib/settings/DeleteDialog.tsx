@@ -4,8 +4,10 @@ import { useApiMutation } from "@/lib/api/hooks";
 import { ConfirmDialog } from "@/lib/components/ConfirmDialog";
 import { TextField } from "@/lib/components/TextField";
 import { showToast } from "@/lib/components/Toast";
+import { forgetUnconfirmed } from "@/lib/send/slots";
 import { useSessionStrings } from "@/lib/session/strings";
 import { endSession } from "@/lib/session/token";
+import { useSession } from "@/lib/session/useSession";
 import { useSettingsStrings } from "./strings";
 
 export function DeleteDialog({
@@ -18,10 +20,12 @@ export function DeleteDialog({
 }): ReactNode {
   const t = useSettingsStrings();
   const tSession = useSessionStrings();
+  const { user } = useSession();
   const [password, setPassword] = useState("");
   const request = useApiMutation(deleteMe, {
     refreshes: [],
     onSuccess: () => {
+      forgetUnconfirmed(user?.id);
       endSession();
       showToast(t("deleted"));
     },
