@@ -60,11 +60,17 @@ test.describe("in December 2024", () => {
     await app.open("/plans", { as: me });
     await expect(app.text("Runs from Tue, Dec 24 use 2025's NISA")).toBeVisible();
     await expect(app.text(/NISA counts a purchase when it settles/)).toBeVisible();
+    await page.getByTestId("plan-card").click();
+    const story = page.getByTestId("day-story");
+    await page.getByRole("radio", { name: "Tue, Dec 24, Scheduled" }).click();
+    await expect(story).toContainText("It settles in the new year, so it uses your 2025 NISA allowance.");
+    await page.getByRole("radio", { name: "Mon, Dec 23, Scheduled" }).click();
+    await expect(story).not.toContainText("2025");
+    await app.button("Back").click();
 
     await server.moveClock("2024-12-25T22:00:00+09:00");
     await expect(app.text("Runs now use 2025's NISA")).toBeVisible();
     await page.getByTestId("plan-card").click();
-    const story = page.getByTestId("day-story");
     await page.getByRole("radio", { name: "Tue, Dec 24, Bought" }).click();
     await expect(story).toContainText("It settles in the new year, so it uses your 2025 NISA allowance.");
     await page.getByRole("radio", { name: "Mon, Dec 23, Bought" }).click();

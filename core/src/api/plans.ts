@@ -248,7 +248,9 @@ export const getPlanCalendar = endpoint({
   query: z.object({ day: DaySchema.describe("Any day of the month") }),
   response: z.object({
     runs: z.array(PlanRunSchema),
-    coming: z.array(ComingRunSchema.extend({ skipReason: RunReasonSchema.nullable() })),
+    coming: z.array(
+      ComingRunSchema.extend({ skipReason: RunReasonSchema.nullable(), nisaYear: z.int().nullable() }),
+    ),
     holidays: z.array(DaySchema),
   }),
 });

@@ -1,6 +1,6 @@
 import type { Calendar } from "../calendar/business";
-import { dayOf, type Day, type Instant } from "../calendar/day";
-import { marketClosesAt, nextTradingInstant } from "../calendar/hours";
+import { dayOf, yearOf, type Day, type Instant } from "../calendar/day";
+import { marketClosesAt, nextTradingInstant, planRunAt } from "../calendar/hours";
 import type { Terms } from "../market/listing";
 
 const SHARE_SETTLEMENT_LAG = 2;
@@ -38,4 +38,9 @@ export function orderDates(calendar: Calendar, terms: Terms, now: Instant): Orde
     : nextTradingInstant(calendar, now);
   const pricingDate = calendar.shift(dayOf(acceptedAt), isFund ? terms.priceLag : 0);
   return { acceptedAt, pricingDate, settlementDate: settlementDateOf(calendar, terms, pricingDate) };
+}
+
+/** The year whose NISA allowance a plan's run on this day would use. */
+export function nisaYearOfRun(calendar: Calendar, terms: Terms, runDay: Day): number {
+  return yearOf(orderDates(calendar, terms, planRunAt(runDay)).settlementDate);
 }

@@ -3,13 +3,12 @@ import type { getOutlook } from "../api/plans";
 import { buyingPowerOf, listingOf, todayOf, type Book, type Market } from "../book/book";
 import type { PlanRecord } from "../book/records";
 import { marketValueYen } from "../book/valuation";
-import { addDays, addMonths, dayOf, yearOf, type Day } from "../calendar/day";
-import { planRunAt } from "../calendar/hours";
+import { addDays, addMonths, dayOf, type Day } from "../calendar/day";
 import { MAX_AMOUNT_YEN, MIN_FUND_YEN } from "../money/amounts";
 import { gainPercent, multiplyDivide, sumOf } from "../money/exact";
 import { remainingAllowanceYen } from "../nisa/allowance";
 import { NISA_FRAMES, type NisaFrame } from "../nisa/frames";
-import { orderDates } from "../orders/dates";
+import { nisaYearOfRun } from "../orders/dates";
 import { warningDayFor } from "./cash-watch";
 import { ENDLESS_CASH_YEN, firstCashShortfall, project } from "./projection";
 import { comingRuns, monthlyShareOf, yearlyCostYen } from "./schedule";
@@ -33,7 +32,7 @@ function runsUntil(book: Book, market: Market, until: Day): Run[] {
   const runs = book.plans.flatMap((plan) => {
     const { terms } = listingOf(market, plan.fundCode);
     return Array.from(comingRuns(plan, calendar, terms, until), ({ date, amountYen }) => {
-      const nisaYear = yearOf(orderDates(calendar, terms, planRunAt(date)).settlementDate);
+      const nisaYear = nisaYearOfRun(calendar, terms, date);
       return { plan, date, amountYen, nisaYear };
     });
   });

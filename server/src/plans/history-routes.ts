@@ -14,6 +14,7 @@ import {
   yearOf,
 } from "@kotsubu/core/calendar/day";
 import { lastKnownIndex } from "@kotsubu/core/market/prices";
+import { nisaYearOfRun } from "@kotsubu/core/orders/dates";
 import { refuseDistantDay } from "@kotsubu/core/plans/drafting";
 import { progressOf } from "@kotsubu/core/plans/progress";
 import { comingTurns } from "@kotsubu/core/plans/schedule";
@@ -60,10 +61,15 @@ export function planHistoryRoutes(app: FastifyInstance): void {
     ];
     refuseDistantDay(book, from);
     const days = Array.from({ length: MOST_DAYS_IN_MONTH }, (_, index) => addDays(from, index));
-    const turns = comingTurns(plan, calendar, listingOf(market, plan.fundCode).terms, to);
+    const { terms } = listingOf(market, plan.fundCode);
+    const turns = [...comingTurns(plan, calendar, terms, to)].filter(({ date }) => date >= from);
     return {
       runs: await runsBetween(db, member.accountId, id, { from, to }, MOST_DAYS_IN_MONTH),
-      coming: [...turns].filter(({ date }) => date >= from),
+      coming: turns.map((turn) => ({
+        ...turn,
+        nisaYear:
+          plan.frame === "taxable" || turn.skipReason ? null : nisaYearOfRun(calendar, terms, turn.date),
+      })),
       holidays: days.filter((each) => each <= to && weekdayOf(each) % 6 !== 0 && !calendar.isOpen(each)),
     };
   });

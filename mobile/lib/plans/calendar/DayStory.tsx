@@ -28,6 +28,7 @@ export function DayStory({ plan, entry }: { plan: Plan; entry: DayEntry }): Reac
   const { amountsHidden } = usePreferences();
   const { date, mark, reason, run } = entry;
   const placed = mark === "bought" || mark === "ordered" ? run : undefined;
+  const nisaYear = mark === "coming" ? entry.nisaYear : placed?.nisaYear;
   const units = amountsHidden ? HIDDEN_UNITS : numberText(run?.units ?? 0);
 
   const sentences = [
@@ -37,7 +38,7 @@ export function DayStory({ plan, entry }: { plan: Plan; entry: DayEntry }): Reac
     mark === "failed" && t("notBoughtLater"),
     mark === "holiday" && plan.frequency !== "daily" && t("moves"),
     placed?.frame && placed.frame !== plan.frame && t("otherFrame", { frame: frameName(placed.frame) }),
-    placed?.nisaYear && placed.nisaYear > yearOf(date) && t("nextYear", { year: placed.nisaYear }),
+    nisaYear && nisaYear > yearOf(date) && t("nextYear", { year: nisaYear }),
   ].filter((sentence) => typeof sentence === "string");
 
   return (

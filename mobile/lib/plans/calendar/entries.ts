@@ -11,6 +11,7 @@ export interface DayEntry {
   mark: MarkKind;
   reason: RunReason | null;
   amountYen: number;
+  nisaYear?: number | null;
   run?: PlanRun;
 }
 
@@ -22,8 +23,8 @@ export function entriesOf(
   const byDay = new Map<Day, DayEntry>();
   for (const date of holidays.filter((day) => day >= startDate))
     byDay.set(date, { date, mark: "holiday", reason: "market_closed", amountYen: 0 });
-  for (const { date, amountYen, skipReason } of coming)
-    byDay.set(date, { date, mark: skipReason ? "skipped" : "coming", reason: skipReason, amountYen });
+  for (const { skipReason, ...turn } of coming)
+    byDay.set(turn.date, { ...turn, mark: skipReason ? "skipped" : "coming", reason: skipReason });
   for (const run of runs) byDay.set(run.date, { ...run, mark: run.outcome, run });
   return [...byDay.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
