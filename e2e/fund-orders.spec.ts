@@ -195,3 +195,29 @@ test("a holding worth under ¥100 is sold in full, less its retention fee", asyn
   await expectText(page, "fee", "Retention fee−¥1");
   await expectText(page, "total", "¥49");
 });
+
+test("a sale at a loss refunds tax that was withheld earlier in the year", async ({ server, app, page }) => {
+  await server.addInstrument(
+    FUND,
+    {},
+    { "2027-01-08": 10_000, "2027-01-19": 20_000, "2027-01-26": 6000, "2027-01-27": 6000 },
+  );
+  const member = await server.newMember({ cashYen: 10_000 });
+  await buy(member, { code: FUND, amountYen: 10_000 });
+  await server.moveClock("2027-01-19T10:00:00+09:00");
+  await buy(member, { side: "sell", code: FUND, units: 5000 });
+  await server.moveClock("2027-01-27T10:00:00+09:00");
+
+  // The year's gain falls from ¥5,000 to ¥3,000, and its tax from ¥1,015 to ¥609.
+  await app.open(`/trade/${FUND}?side=sell`, { as: member });
+  await page.getByRole("radio", { name: "All", exact: true }).click();
+  await expectText(page, "estimate", "You receive about ¥3,406");
+  await expect(app.text(/with a tax refund of ¥406/)).toBeVisible();
+  await app.button("Review order").click();
+  await app.button("Place sell order").click();
+  await expect(app.text("Order received")).toBeVisible();
+  await server.moveClock("2027-01-28T10:00:00+09:00");
+  await expect(app.text("Sale complete")).toBeVisible();
+  await expectText(page, "tax", "Tax refund", "¥406", "−¥2,000");
+  await expectText(page, "total", "¥3,406");
+});

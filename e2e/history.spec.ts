@@ -63,6 +63,30 @@ test("a dividend shows its gross, tax and net", async ({ server, app, page }) =>
   await app.checkScreen("dividend");
 });
 
+test("a distribution's notice opens it, with the part that only returned principal", async ({
+  server,
+  app,
+  page,
+}) => {
+  await server.addInstrument("INCOME", { name: "Income Fund" }, { "2027-01-08": 10_000, "2027-01-20": 9900 });
+  const member = await server.newMember({ cashYen: 10_000 });
+  await buy(member, { code: "INCOME", amountYen: 10_000 });
+  await server.operator.post("/operator/instruments/INCOME/distributions", {
+    day: "2027-01-20",
+    yenPer10000Units: 300,
+  });
+  await server.moveClock("2027-01-28T10:00:00+09:00");
+
+  await app.open("/inbox", { as: member });
+  // The NAV ends ¥100 below what was paid, so only ¥200 of the ¥300 is taxed.
+  await app.button(/¥260 paid to you/).click();
+  await expect(page.getByRole("dialog")).toContainText(
+    /Distribution.*Income Fund.*¥30010,000 units × ¥300 ÷ 10,000Of which principal returned¥100.*−¥40Reinvested¥260/,
+  );
+  await app.dialogButton("Close").click();
+  await expect(app.button(/Income Fund.*¥300 less ¥40 tax/s)).toBeVisible();
+});
+
 test("deposits and withdrawals are listed", async ({ server, app, page }) => {
   const member = await server.newMember({ cashYen: 10_000 });
   await member.post("/withdrawals", withRequestId({ amountYen: 4000, password: "" }));

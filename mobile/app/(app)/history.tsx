@@ -5,10 +5,10 @@ import { useHistoryStrings } from "@/lib/history/strings";
 import { Gate } from "@/lib/session/Gate";
 
 export default function HistoryRoute(): ReactNode {
-  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const { tab, dividend } = useLocalSearchParams<{ tab?: string; dividend?: string }>();
   return (
     <Gate need="holder" screen={{ title: useHistoryStrings()("title") }}>
-      <HistoryScreen firstTab={tab} />
+      <HistoryScreen firstTab={tab} dividendId={dividend} />
     </Gate>
   );
 }

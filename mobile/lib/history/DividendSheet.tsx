@@ -1,6 +1,7 @@
-import type { Dividend } from "@kotsubu/core/api/assets";
-import type { ReactNode } from "react";
+import { type Dividend, getDividend } from "@kotsubu/core/api/assets";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { useApi } from "@/lib/api/hooks";
 import { Sheet } from "@/lib/components/Sheet";
 import { Text } from "@/lib/components/Text";
 import { ValueRow } from "@/lib/components/ValueRow";
@@ -49,4 +50,11 @@ export function DividendSheet({ dividend, ...sheet }: DividendSheetProps): React
       </View>
     </Sheet>
   );
+}
+
+/** Opens as soon as the dividend that a notice named has loaded. */
+export function NamedDividend({ id }: { id: string }): ReactNode {
+  const { data: dividend } = useApi(getDividend, { params: { id } });
+  const [open, setOpen] = useState(true);
+  return dividend && <DividendSheet dividend={dividend} open={open} onClose={() => setOpen(false)} />;
 }

@@ -4,6 +4,7 @@ import { EmptyState } from "@/lib/components/EmptyState";
 import { Screen } from "@/lib/components/Screen";
 import { Segments } from "@/lib/components/Segments";
 import { space } from "@/lib/theme";
+import { NamedDividend } from "./DividendSheet";
 import { DividendList, TradeList, TransferList } from "./lists";
 import { ALL_TIME } from "./period";
 import { PeriodFilter } from "./PeriodFilter";
@@ -12,7 +13,12 @@ import { useHistoryStrings } from "./strings";
 const TABS = ["trades", "dividends", "cash"] as const;
 const LISTS = { trades: TradeList, dividends: DividendList, cash: TransferList };
 
-export function HistoryScreen({ firstTab }: { firstTab?: string }): ReactNode {
+interface HistoryScreenProps {
+  firstTab?: string;
+  dividendId?: string;
+}
+
+export function HistoryScreen({ firstTab, dividendId }: HistoryScreenProps): ReactNode {
   const t = useHistoryStrings();
   const [tab, setTab] = useState(TABS.find((name) => name === firstTab) ?? "trades");
   const [period, setPeriod] = useState(ALL_TIME);
@@ -40,10 +46,11 @@ export function HistoryScreen({ firstTab }: { firstTab?: string }): ReactNode {
         <PeriodFilter period={period} onChange={setPeriod} />
       </View>
       <List days={{ from, to }} empty={empty} />
+      {dividendId ? <NamedDividend id={dividendId} /> : null}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.xs, paddingHorizontal: space.gutter },
+  filters: { gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

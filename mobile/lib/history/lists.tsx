@@ -4,12 +4,13 @@ import { type ReactNode, useState } from "react";
 import { usePagedApi } from "@/lib/api/hooks";
 import { useCashStrings } from "@/lib/cash/strings";
 import { ListRow } from "@/lib/components/ListRow";
-import { PagedList } from "@/lib/components/PagedList";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { OrderListing } from "@/lib/order/OrderListing";
+import { useFrameStrings } from "@/lib/trade/frameStrings";
+import { CardList } from "./CardList";
 import { DividendSheet } from "./DividendSheet";
 import type { Period } from "./period";
 import { useHistoryStrings } from "./strings";
@@ -21,10 +22,10 @@ interface ListProps {
 
 export function TradeList({ days, empty }: ListProps): ReactNode {
   return (
-    <PagedList
+    <CardList
       query={usePagedApi(listOrders, { query: days })}
       keyOf={(order) => order.id}
-      renderItem={(order) => <OrderListing order={order} />}
+      renderRow={(order, last) => <OrderListing order={order} last={last} />}
       empty={empty}
     />
   );
@@ -34,20 +35,25 @@ export function DividendList({ days, empty }: ListProps): ReactNode {
   const t = useHistoryStrings();
   const dates = useDates();
   const nameOf = useInstrumentName();
+  const frames = useFrameStrings();
   const own = usePrivateYen();
   const [detail, setDetail] = useState<{ dividend: Dividend; open: boolean }>();
+
+  function summaryOf({ kind, account, paidOn, grossYen, taxYen }: Dividend): string {
+    const facts = [t(kind), frames(account), dates.day(paidOn)].join(" · ");
+    return taxYen === 0 ? facts : `${facts}\n${t("grossAndTax", { gross: own(grossYen), tax: own(taxYen) })}`;
+  }
+
   return (
     <>
-      <PagedList
+      <CardList
         query={usePagedApi(listDividends, { query: days })}
         keyOf={(dividend) => dividend.id}
-        renderItem={(dividend) => (
+        renderRow={(dividend, last) => (
           <ListRow
             title={nameOf(dividend)}
-            subtitle={`${t(dividend.kind)} · ${dates.day(dividend.paidOn)}\n${t("grossAndTax", {
-              gross: own(dividend.grossYen),
-              tax: own(dividend.taxYen),
-            })}`}
+            subtitle={summaryOf(dividend)}
+            last={last}
             right={<Yen signed tone="accent" value={dividend.amountYen} />}
             onPress={() => setDetail({ dividend, open: true })}
           />
@@ -63,12 +69,13 @@ export function TransferList({ days, empty }: ListProps): ReactNode {
   const t = useCashStrings();
   const dates = useDates();
   return (
-    <PagedList
+    <CardList
       query={usePagedApi(listTransfers, { query: days })}
       keyOf={(transfer) => String(transfer.id)}
-      renderItem={({ kind, date, amountYen }) => (
+      renderRow={({ kind, date, amountYen }, last) => (
         <ListRow
           testID="transfer-row"
+          last={last}
           title={t(kind)}
           subtitle={dates.day(date)}
           right={

@@ -56,7 +56,8 @@ export function useNoticeView(): (notice: Notice) => NoticeView | undefined {
         return { icon: "flag", title: t(notice.kind), text: notice.name, path: `/plan/${notice.planId}` };
       case "dividend_paid": {
         const title = t(notice.kind, { amount: yen(notice.amountYen) });
-        return { icon: "gift", title, text: nameOf(notice), path: "/history?tab=dividends" };
+        const path = `/history?tab=dividends&dividend=${notice.dividendId}`;
+        return { icon: "gift", title, text: nameOf(notice), path };
       }
       case "price_alert": {
         const title = t(notice.kind, { name: nameOf(notice), percent: signedPercentText(notice.pctMove) });
