@@ -192,3 +192,18 @@ for (const language of ["en", "ja"] as const) {
     }
   });
 }
+
+test("the list keeps its tab, and its size while another screen covers it", async ({ server, app, page }) => {
+  for (let code = 1001; code <= 1030; code++) await addShare(server, String(code), `Company ${code}`, 300);
+  await app.open("/discover?tab=shares", { as: await server.newMember() });
+  const firstRow = app.button(/Company 1001/);
+  await expect(firstRow).toBeVisible();
+  await app.tab("Home").click();
+  await app.button("Settings").click();
+  await expect(page.getByRole("radio", { name: "English" })).toBeVisible();
+  expect(await page.getByTestId("instrument-1001").evaluate((row) => row.clientHeight)).toBeGreaterThan(0);
+  await expect(page.getByTestId("instrument-1001")).toBeHidden();
+  await app.button("Back").click();
+  await app.tab("Discover").click();
+  await expect(firstRow).toBeVisible();
+});

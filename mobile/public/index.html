@@ -13,6 +13,16 @@
       body {
         overflow: hidden;
         text-rendering: geometricPrecision;
+        line-break: strict;
+      }
+      [role="heading"],
+      [role="button"] {
+        word-break: auto-phrase;
+      }
+      /* A covered screen keeps its size, as on a phone. Otherwise its list measures every row as zero, and can come back blank. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
       }
       #root {
         display: flex;

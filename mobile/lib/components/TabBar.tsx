@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               onPress={() => {
                 // The screen listens for this to scroll to its top.
                 navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-                if (!selected) navigation.navigate(route.name);
+                if (!selected) navigation.navigate(route.name, route.params);
               }}
             >
               <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
