@@ -105,7 +105,7 @@ test("offline, a plan is shown as last seen and cannot be changed", async ({ ser
   await expect(app.button("Pause")).toBeDisabled();
   await app.goOnline();
   await page.reload();
-  await app.button("Share").click();
+  await app.button("Memo").click();
   await expect(page).toHaveURL(/\/compose\?kind=memo&planId=/);
 });
 

@@ -1,24 +1,24 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space, usePalette } from "@/lib/theme";
+import { space } from "@/lib/theme";
 import { Button, type ButtonProps } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "./Icon";
+import { IconDisc } from "./IconDisc";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
   icon: IconName;
+  success?: boolean;
   title: string;
   text?: string;
   action?: ButtonProps;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, action, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, success, title, text, action, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.frame}>
-      <View style={[styles.disc, { backgroundColor: usePalette().fill }]}>
-        <Icon name={icon} size={26} tone="second" />
-      </View>
+      <IconDisc icon={icon} success={success} />
       <Text variant="lead" weight="700" align="center">
         {title}
       </Text>
@@ -35,15 +35,6 @@ export function EmptyState({ icon, title, text, action, children }: EmptyStatePr
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, justifyContent: "center", gap: space.sm, paddingVertical: space.section },
-  disc: {
-    width: 64,
-    height: 64,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: space.sm,
-    borderRadius: radius.pill,
-  },
   below: { marginTop: space.md },
   children: { gap: space.sm },
 });

@@ -39,8 +39,8 @@ export const useExplainStrings = defineStrings({
     "buyingPower.text":
       "The cash that you can use now. Money for an open order is set aside until it fills or is cancelled. Money from a sale joins on its settlement date.",
     "buyingPower.example": "You can use {{free}} now.",
-    "buyingPower.exampleInFull":
-      "You can use {{free}} now. {{held}} is set aside and {{incoming}} is on its way.",
+    "buyingPower.held": " {{amount}} is set aside for orders.",
+    "buyingPower.incoming": " {{amount}} is on its way.",
     "averageCost.title": "Average cost",
     "averageCost.text":
       "The price you paid, averaged over all your purchases and with fees included. Above it you have a gain; below it, a loss.",
@@ -75,7 +75,7 @@ export const useExplainStrings = defineStrings({
     "units.example": "{{units}} × {{nav}} ÷ 10,000 = {{value}}",
     "nisa.title": "NISAの投資枠",
     "nisa.text":
-      "NISAで得た利益には税金がかかりません。枠は2つあり、対象ファンドの積立に使う「つみたて投資枠」が年120万円、株式やそのほかの購入に使う「成長投資枠」が年240万円です。どちらを使うかはアプリが選びます。\n\n生涯の上限は1,800万円で、売った分は買ったときの金額で翌年に戻ります。",
+      "NISAで得た利益には税金がかかりません。枠は2つあり、対象ファンドのつみたてに使う「つみたて投資枠」が年120万円、株式やそのほかの購入に使う「成長投資枠」が年240万円です。どちらを使うかはアプリが選びます。\n\n生涯の上限は1,800万円で、売った分は買ったときの金額で翌年に戻ります。",
     "nisa.example": "{{year}}年の{{frame}}は、あと{{left}}使えます。",
     tsumitate: "つみたて投資枠",
     growth: "成長投資枠",
@@ -99,8 +99,8 @@ export const useExplainStrings = defineStrings({
     "buyingPower.text":
       "いますぐ使える現金です。注文中のお金は、約定するか取り消すまで取り分けられます。売ったお金は受渡日に加わります。",
     "buyingPower.example": "いま使えるのは{{free}}です。",
-    "buyingPower.exampleInFull":
-      "いま使えるのは{{free}}です。ほかに注文中が{{held}}、受渡待ちが{{incoming}}あります。",
+    "buyingPower.held": "注文中のお金が{{amount}}あります。",
+    "buyingPower.incoming": "受渡待ちのお金が{{amount}}あります。",
     "averageCost.title": "平均取得単価",
     "averageCost.text":
       "これまでに買った値段を、手数料も含めて平均したものです。いまの値段がこれより高ければプラス、低ければマイナスです。",

@@ -48,11 +48,9 @@ export function useExample<Term extends Jargon>(
     unrealisedGain: ({ costYen, valueYen }) =>
       t("unrealisedGain.example", { cost: own(costYen), value: own(valueYen) }),
     buyingPower: ({ buyingPowerYen, heldYen = 0, incomingYen = 0 }) =>
-      t(heldYen || incomingYen ? "buyingPower.exampleInFull" : "buyingPower.example", {
-        free: own(buyingPowerYen),
-        held: own(heldYen),
-        incoming: own(incomingYen),
-      }),
+      t("buyingPower.example", { free: own(buyingPowerYen) }) +
+      (heldYen > 0 ? t("buyingPower.held", { amount: own(heldYen) }) : "") +
+      (incomingYen > 0 ? t("buyingPower.incoming", { amount: own(incomingYen) }) : ""),
     averageCost: ({ avgCost, lastPrice, isFund }) =>
       t(isFund ? "averageCost.exampleFund" : "averageCost.exampleShare", {
         cost: yenText(avgCost),

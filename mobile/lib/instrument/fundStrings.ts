@@ -97,7 +97,7 @@ export const useFundStrings = defineStrings({
     pace: "金額",
     "pace.daily": "毎日{{amount}}",
     "pace.monthly": "毎月{{amount}}",
-    wouldBe: "評価額は",
+    wouldBe: "つみたてていた場合の評価額",
     younger: "この投資信託の記録は{{day}}からのため、その日から計算しています。",
     tooYoung: "運用期間が短いため、まだ計算できません。",
     worstMoment: "いちばん悪いとき",

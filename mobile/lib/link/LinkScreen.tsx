@@ -54,6 +54,7 @@ function LinkSteps(): ReactNode {
       <Screen back="none" footer={<Button label={common("done")} onPress={goBack} />}>
         <EmptyState
           icon="check"
+          success
           title={t("linked")}
           text={t("accountNumber", { number: link?.brokerAccountId })}
         />

@@ -17,8 +17,11 @@ export type Position = Ticket["positions"][number];
 
 const SIZE_FIELDS = { yen: "amountYen", shares: "quantity", units: "units" } as const;
 
+/** The largest first, which is the one that a sale starts on. */
 export function sellable(ticket: Ticket): Position[] {
-  return ticket.positions.filter((position) => position.availableUnits > 0);
+  return ticket.positions
+    .filter((position) => position.availableUnits > 0)
+    .sort((first, second) => second.availableUnits - first.availableUnits);
 }
 
 /** What a holding is counted in. */

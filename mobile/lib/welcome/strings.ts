@@ -19,7 +19,7 @@ export const useWelcomeStrings = defineStrings({
     headlineAccent: "100円",
     headlineAfter: "からの投資",
     "plans.title": "こつこつ、つみたて",
-    "plans.text": "投資信託は100円から。購入手数料は無料で、NISAも使えます。",
+    "plans.text": "投資信託は100円から。購入時手数料は無料で、NISAも使えます。",
     "shares.title": "株は1株から",
     "shares.text": "単元未満なら、買付手数料はかかりません。",
     "community.title": "みんなから学ぶ",

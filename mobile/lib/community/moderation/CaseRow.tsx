@@ -67,8 +67,10 @@ export function CaseRow({ item, onSuspend }: { item: Case; onSuspend: (member: P
     <View testID="case" style={[styles.row, { borderColor: usePalette().hairline }]}>
       <View style={styles.line}>
         <PersonName person={{ ...member, displayName: name }} />
-        <Tag label={t(`status.${status}`)} tone={status === "visible" ? "danger" : "second"} />
-        {item.suspended && <Tag label={t("suspended")} />}
+        <View style={styles.line}>
+          <Tag label={t(`status.${status}`)} tone={status === "visible" ? "danger" : "second"} />
+          {item.suspended && <Tag label={t("suspended")} />}
+        </View>
         <Text variant="caption" tone="quiet">
           {dates.dayAndTime(reports[0]!.createdAt)}
         </Text>

@@ -55,16 +55,16 @@ export function PlanActions({ plan }: { plan: Plan }): ReactNode {
     label: t("startAgain"),
     onPress: () => router.push(`/plan/new?code=${plan.fundCode}`),
   };
-  const share: Shortcut = {
-    icon: "share",
-    label: t("share"),
+  const memo: Shortcut = {
+    icon: "file-text",
+    label: t("memo"),
     onPress: () => router.push(`/compose?kind=memo&planId=${plan.id}`),
   };
   const problem = online ? error : "offline";
 
   return (
     <>
-      <Shortcuts shortcuts={[...(plan.status === "cancelled" ? [restart] : changes), share]} />
+      <Shortcuts shortcuts={[...(plan.status === "cancelled" ? [restart] : changes), memo]} />
       {problem ? <Banner kind="warning" text={errorText(problem)} /> : null}
       <PauseDialog planId={plan.id} open={pausing} onClose={() => setPausing(false)} />
     </>

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/lib/components/Text";
 import { ValueRow } from "@/lib/components/ValueRow";
-import { Yen } from "@/lib/components/Yen";
 import { yenText } from "@/lib/i18n/numbers";
 import { usePlanStrings } from "../strings";
 import { usePlanWording } from "../wording";
@@ -27,13 +26,10 @@ export function Review({ fundName, choices, preview, isNew }: ReviewProps): Reac
   return (
     <>
       <View>
-        <Text variant="label" align="center">
-          {fundName}
+        <Text variant="title" maxScale={1} tabular>
+          {yenText(choices.amountYen)}
         </Text>
-        <Yen public value={choices.amountYen} variant="display" align="center" />
-        <Text tone="second" align="center">
-          {rhythm(choices)}
-        </Text>
+        <Text tone="second">{`${fundName} · ${rhythm(choices)}`}</Text>
       </View>
       <View>
         {next && <ValueRow label={isNew ? t("firstRun") : planWords("nextRun")} value={runDay(next.date)} />}

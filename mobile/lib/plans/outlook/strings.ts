@@ -55,7 +55,7 @@ export const useOutlookStrings = defineStrings({
     turned: "これからの買付は{{year}}年のNISA枠を使います",
     nextYear: "{{day}}から{{year}}年のNISA枠に",
     nextYearText:
-      "NISAは注文日ではなく、数営業日あとの受渡日で数えます。年末の買付は、受渡しが1月になります。",
+      "NISAは注文日ではなく、数営業日あとの受渡日で数えます。年末の買付は、受渡日が1月になります。",
     newYearText: "NISAの枠は毎年1月に新しくなります。使わなかった枠は翌年に持ち越せません。",
     relink: "口座の連携が切れているため、再連携するまで買付や変更ができません。",
   },
