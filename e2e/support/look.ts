@@ -6,6 +6,7 @@ import { startTestServer } from "../../server/test/support/server";
 import { appOn } from "./app";
 import { LAUNCH_OPTIONS, PHONE } from "./browser";
 import { accessibilityFaults, cutOffText } from "./checks";
+import { watchLoading } from "./loading";
 import { saveSideBySide } from "./pictures";
 
 const { values, positionals } = parseArgs({
@@ -31,23 +32,6 @@ async function memberOf(server) {
   const samples = await server.visitor.get("/demo/members");
   const { loginId, password } = samples.find((member) => member.kind === values.as);
   return server.visitor.post("/auth/sign-in", { loginId, password });
-}
-
-/** Playwright's own "networkidle" can come and go before a slow machine has drawn anything. */
-function watchLoading(page) {
-  const pending = new Set();
-  let begun = 0;
-  page.on("request", (request) => request.url().endsWith("/health") || (pending.add(request), begun++));
-  for (const end of ["requestfinished", "requestfailed"]) page.on(end, (request) => pending.delete(request));
-  return async () => {
-    await page.locator("[role=main]").first().waitFor({ state: "attached", timeout: 60_000 });
-    for (let seen; seen !== begun || pending.size > 0;) {
-      seen = begun;
-      await page.evaluate(
-        () => new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 500)),
-      );
-    }
-  };
 }
 
 const server = await startTestServer({ demo: true });
