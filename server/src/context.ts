@@ -20,7 +20,7 @@ export interface Context {
   custody: Custody;
   onboarding: Onboarding;
   events: EventBus;
-  keys: Keys;
+  keys: Pick<Keys, "for">;
   market: MarketStore;
   settings: Settings;
   log: FastifyBaseLogger;

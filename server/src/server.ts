@@ -25,7 +25,7 @@ export async function createServer(settings: Settings, demo = false): Promise<Fa
   const { db } = database;
   try {
     await migrate(db);
-    const keys = await openKeys(db, settings);
+    const keys = await openKeys(db, settings, app.log);
     const events = await EventBus.open(database, app.log);
     const clock = await MarketClock.open(db, events, settings.PRACTICE_NOW);
     events.on("reconnected", () => clock.refresh());

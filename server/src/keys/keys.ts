@@ -1,4 +1,6 @@
 import { hkdfSync, randomBytes } from "node:crypto";
+import { Refusal } from "@kotsubu/core/refusal";
+import type { FastifyBaseLogger } from "fastify";
 import type { Db } from "../db/database";
 import type { Settings } from "../settings";
 import { keyFileIn, readKeyFile, writeKeyFile } from "./key-file";
@@ -32,19 +34,28 @@ async function recordedFingerprint(db: Db): Promise<string | undefined> {
   return (await db.selectFrom("serverKey").select("fingerprint").executeTakeFirst())?.fingerprint;
 }
 
-/** A database opens only with its own key, or what was sealed with that key would be unreadable. */
+class WrongKey extends Error {}
+
+/** Only the database's own key is ever used, or what was sealed with another would be unreadable. */
 export async function checkedKey(db: Db, settings: Settings): Promise<Keys> {
   const advice = `Copy server.key from the server that made it to ${keyFileIn(settings.DATA_DIR)}, or set SERVER_KEY to its contents.`;
   const serverKey = givenKey(settings);
-  if (!serverKey) throw new Error(`This database's key is missing. ${advice}`);
+  if (!serverKey) throw new WrongKey(`This database's key is missing. ${advice}`);
   const keys = new Keys(serverKey);
   if (keys.fingerprint !== (await recordedFingerprint(db)))
-    throw new Error(`This database was made with another key. ${advice}`);
+    throw new WrongKey(`This database was made with another key. ${advice}`);
   return keys;
 }
 
-/** A new database takes the key that is given, or else a new one. */
-export async function openKeys(db: Db, settings: Settings): Promise<Keys> {
+/**
+ * A new database takes the key that is given, or else a new one. A server that joins a shared database without its key
+ * does all but seal and unseal, since money and the community need no key.
+ */
+export async function openKeys(
+  db: Db,
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Promise<Pick<Keys, "for">> {
   if (!(await recordedFingerprint(db))) {
     if (!givenKey(settings)) writeKeyFile(settings.DATA_DIR, randomBytes(32).toString("hex"));
     await db
@@ -53,5 +64,13 @@ export async function openKeys(db: Db, settings: Settings): Promise<Keys> {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  return checkedKey(db, settings);
+  return checkedKey(db, settings).catch((error: unknown) => {
+    if (!(error instanceof WrongKey) || !settings.DATABASE_URL) throw error;
+    log.error(`${error.message} Until then, this server refuses account applications.`);
+    return {
+      for() {
+        throw new Refusal("unavailable");
+      },
+    };
+  });
 }

@@ -7,7 +7,7 @@ import { expect, test, vi } from "vitest";
 import { readSettings } from "../../src/settings";
 import { runCommand, startServerProcess } from "../support/program";
 import { connectSocket } from "../support/socket";
-import { appForTest, serverForTest, storageForTest } from "./support";
+import { appForTest, onPostgres, serverForTest, signUp, storageForTest } from "./support";
 
 test("a database from a newer release is refused", async () => {
   const storage = await storageForTest();
@@ -19,8 +19,8 @@ test("a database from a newer release is refused", async () => {
   );
 });
 
-test("a database opens only with its own key", async () => {
-  const storage = await storageForTest();
+test("an embedded database opens only with its own key", async () => {
+  const storage = await storageForTest({ embedded: true });
   const file = join(storage.DATA_DIR, "server.key");
   const first = await appForTest(storage);
   const { keys } = first.context;
@@ -35,6 +35,18 @@ test("a database opens only with its own key", async () => {
   await expect(appForTest(storage)).rejects.toThrow("key is missing");
   expect((await appForTest({ ...storage, SERVER_KEY })).context.keys.for("one")).toEqual(keys.for("one"));
 });
+
+test.runIf(onPostgres)(
+  "a server that shares a database without its key trades, and seals nothing",
+  async () => {
+    const first = await serverForTest();
+    const second = await serverForTest({ DATABASE_URL: first.storage.DATABASE_URL, LOG_LEVEL: "silent" });
+    const { token } = await signUp(second, "applicant");
+    expect((await second.as(token).send("PATCH", "/application", { familyName: "見本" })).status).toBe(503);
+    expect((await first.as(token).send("PATCH", "/application", { familyName: "見本" })).status).toBe(200);
+    expect(await (await second.newMember({ cashYen: 100 })).get("/assets")).toMatchObject({ totalYen: 100 });
+  },
+);
 
 test("a route that does not say who may call it cannot be added", async () => {
   const app = await appForTest(await storageForTest());
