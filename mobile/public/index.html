@@ -27,6 +27,15 @@
       #root {
         display: flex;
       }
+      /* The navigators' covered screens keep their layout and are not drawn. Collapsed to nothing, their lists
+         would mount more rows while the new screen opens, and be laid out afresh on the way back. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden="true"][style*="display: none"],
+        [style*="z-index: -1"] > [aria-hidden="true"] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

@@ -15,7 +15,7 @@ import {
 import { sessionToken } from "@/lib/session/token";
 import { useStore } from "@/lib/storage/store";
 import type { ApiError } from "./ApiError";
-import { queryKeyOf, refresh } from "./cache";
+import { queryClient, queryKeyOf, refresh } from "./cache";
 import { call, type Parts } from "./call";
 
 interface ReadOptions {
@@ -58,6 +58,17 @@ export function useApi<E extends Endpoint, Selected = Reply<E>>(
     meta: { access: declared.access, saved },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
+  });
+}
+
+/** Loads a reply that may be wanted next, unless it is at hand. It is saved for offline use only once shown. */
+export async function prefetch<E extends Endpoint>(declared: E, parts: Parts<E>): Promise<void> {
+  const queryKey = queryKeyOf(declared, parts);
+  if (queryClient.getQueryState(queryKey)) return;
+  await queryClient.prefetchQuery({
+    queryKey,
+    queryFn: ({ signal }) => send(declared, parts, { signal }),
+    meta: { saved: false },
   });
 }
 

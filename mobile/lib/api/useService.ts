@@ -1,29 +1,35 @@
+import type { Reply } from "@kotsubu/core/api/endpoint";
 import { getService } from "@kotsubu/core/api/service";
 import { type Day, dayOf, type Instant } from "@kotsubu/core/calendar/day";
 import { useApi } from "./hooks";
 
 interface Service {
-  /** The market's time, to the minute. A practice market's clock can be years from the phone's. */
-  now: Instant;
+  /** The market's day. A practice market's clock can be years from the phone's. */
   today: Day;
-  /** False until the server has first answered, when `now` is only the phone's time. */
-  known: boolean;
   practice: boolean;
   demo: boolean;
   contact: string | null;
 }
 
 const STARTED_AT = Date.now();
+const UNKNOWN: Service = {
+  today: dayOf(STARTED_AT),
+  practice: false,
+  demo: false,
+  contact: null,
+};
+
+// The time is left out, so that its readers do not all render again each minute.
+function serviceOf({ now, practice, demo, contact }: Reply<typeof getService>): Service {
+  return { today: dayOf(Date.parse(now)), practice, demo, contact };
+}
 
 export function useService(): Service {
+  return useApi(getService, {}, { select: serviceOf }).data ?? UNKNOWN;
+}
+
+/** The market's time, to the minute. */
+export function useMarketNow(): Instant {
   const { data } = useApi(getService, {});
-  const now = data ? Date.parse(data.now) : STARTED_AT;
-  return {
-    now,
-    today: dayOf(now),
-    known: data !== undefined,
-    practice: data?.practice ?? false,
-    demo: data?.demo ?? false,
-    contact: data?.contact ?? null,
-  };
+  return data ? Date.parse(data.now) : STARTED_AT;
 }

@@ -1,5 +1,5 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/lib/components/Text";
 import { Touch } from "@/lib/components/Touch";
@@ -23,29 +23,43 @@ export function RangePills<Range extends ChartRange>({
   onChange,
   change = 0,
 }: RangeChoice<Range> & { change?: number }): ReactNode {
-  const palette = usePalette();
   const t = useChartStrings();
   const tone = change > 0 ? "rise" : change < 0 ? "fall" : "main";
   return (
     <View role="radiogroup" aria-label={t("period")} style={styles.row}>
       {options.map((range) => (
-        <Touch
+        <Pill
           key={range}
-          role="radio"
-          aria-checked={range === value}
-          onPress={() => onChange(range)}
-          style={styles.target}
-        >
-          <View style={[styles.pill, range === value && { backgroundColor: palette[tone] }]}>
-            <Text variant="caption" weight="700" tone={range === value ? "page" : tone} maxScale={1.25}>
-              {t(`range.${range}`)}
-            </Text>
-          </View>
-        </Touch>
+          range={range}
+          chosen={range === value}
+          tone={tone}
+          onChoose={onChange as PillProps["onChoose"]}
+        />
       ))}
     </View>
   );
 }
+
+interface PillProps {
+  range: ChartRange;
+  chosen: boolean;
+  tone: "rise" | "fall" | "main";
+  onChoose: (range: ChartRange) => void;
+}
+
+const Pill = memo(function Pill({ range, chosen, tone, onChoose }: PillProps): ReactNode {
+  const palette = usePalette();
+  const t = useChartStrings();
+  return (
+    <Touch role="radio" aria-checked={chosen} onPress={() => onChoose(range)} style={styles.target}>
+      <View style={[styles.pill, chosen && { backgroundColor: palette[tone] }]}>
+        <Text variant="caption" weight="700" tone={chosen ? "page" : tone} maxScale={1.25}>
+          {t(`range.${range}`)}
+        </Text>
+      </View>
+    </Touch>
+  );
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginTop: space.xs },

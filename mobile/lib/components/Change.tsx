@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { signedPercentText, signedYenText } from "@/lib/i18n/numbers";
 import { usePreferences } from "@/lib/storage/preferences";
@@ -18,7 +18,7 @@ interface ChangeProps {
 }
 
 /** `↗ +¥200 (+10.00%) Today`. The sign and the arrow carry the direction, so colour is never the only cue. */
-export function Change({
+export const Change = memo(function Change({
   yen,
   percent,
   period,
@@ -57,7 +57,7 @@ export function Change({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

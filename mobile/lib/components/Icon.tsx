@@ -1,11 +1,11 @@
 import Feather from "@expo/vector-icons/Feather";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, memo, type ReactNode } from "react";
 import { type Tone, usePalette } from "@/lib/theme";
 
 export type IconName = ComponentProps<typeof Feather>["name"];
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   tone = "main",
@@ -23,4 +23,4 @@ export function Icon({
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});

@@ -1,12 +1,12 @@
 import { getService } from "@kotsubu/core/api/service";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { useCommonStrings } from "@/lib/i18n/strings";
 import { space } from "@/lib/theme";
 import { Text } from "./Text";
 
-export function PracticeLabel(): ReactNode {
+export const PracticeLabel = memo(function PracticeLabel(): ReactNode {
   const t = useCommonStrings();
   const { data: practice } = useApi(getService, {}, { select: (service) => service.practice });
   if (!practice) return null;
@@ -15,7 +15,7 @@ export function PracticeLabel(): ReactNode {
       {t("practice")}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { paddingTop: space.xs, paddingHorizontal: space.gutter },

@@ -45,10 +45,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const refreshControl = usePullToRefresh(onRefresh);
-  const [roomHeight, setRoomHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const runsUnderFooter = contentHeight > roomHeight + 1;
+  const heights = useRef({ room: Infinity, content: 0 });
+  const [runsUnderFooter, setRunsUnderFooter] = useState(false);
   useScrollToTop(scroller);
+
+  function measured(change: Partial<typeof heights.current>): void {
+    const { room, content } = Object.assign(heights.current, change);
+    setRunsUnderFooter(content > room + 1);
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -68,8 +73,8 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             onScroll={onScroll}
-            onLayout={({ nativeEvent }) => setRoomHeight(nativeEvent.layout.height || Infinity)}
-            onContentSizeChange={(_, height) => setContentHeight(height)}
+            onLayout={({ nativeEvent }) => measured({ room: nativeEvent.layout.height || Infinity })}
+            onContentSizeChange={(_, height) => measured({ content: height })}
             scrollEventThrottle={32}
             contentContainerStyle={[styles.content, padded && styles.gutters, contentStyle]}
           >

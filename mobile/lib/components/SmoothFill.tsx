@@ -1,10 +1,16 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { type LayoutRectangle, StyleSheet, View } from "react-native";
 import { getSvgPath } from "react-native-figma-squircle";
 import Svg, { Path } from "react-native-svg";
 
 /** Fills its parent with a squircle. The library's own view measures just once, and so misses a resize. */
-export function SmoothFill({ color, cornerRadius }: { color: string; cornerRadius: number }): ReactNode {
+export const SmoothFill = memo(function SmoothFill({
+  color,
+  cornerRadius,
+}: {
+  color: string;
+  cornerRadius: number;
+}): ReactNode {
   const [box, setBox] = useState<LayoutRectangle>();
   const measured = box !== undefined && box.width > 0;
   return (
@@ -23,7 +29,7 @@ export function SmoothFill({ color, cornerRadius }: { color: string; cornerRadiu
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   behind: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "none" },

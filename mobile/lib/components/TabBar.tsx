@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCommonStrings } from "@/lib/i18n/strings";
 import { size, space, usePalette } from "@/lib/theme";
@@ -17,7 +17,6 @@ export const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
-  const t = useCommonStrings();
   return (
     <View
       role="navigation"
@@ -27,33 +26,42 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof typeof TAB_ICONS;
-          const selected = index === state.index;
-          const tone = selected ? "accent" : "quiet";
-          return (
-            <Touch
-              key={route.key}
-              role="tab"
-              aria-selected={selected}
-              style={styles.tab}
-              onPress={() => {
-                // The screen listens for this to scroll to its top.
-                navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-                if (!selected) navigation.navigate(route.name, route.params);
-              }}
-            >
-              <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
-              <Text variant="micro" tone={tone} weight={selected ? "700" : "600"} maxScale={1}>
-                {t(`tab.${name}`)}
-              </Text>
-            </Touch>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab key={route.key} route={route} selected={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+  route: BottomTabBarProps["state"]["routes"][number];
+  selected: boolean;
+}
+
+// The bar renders several times at every navigation, even from behind another screen.
+const Tab = memo(function Tab({ route, selected, navigation }: TabProps): ReactNode {
+  const t = useCommonStrings();
+  const name = route.name as keyof typeof TAB_ICONS;
+  const tone = selected ? "accent" : "quiet";
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      style={styles.tab}
+      onPress={() => {
+        // The screen listens for this to scroll to its top.
+        navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+        if (!selected) navigation.navigate(route.name, route.params);
+      }}
+    >
+      <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
+      <Text variant="micro" tone={tone} weight={selected ? "700" : "600"} maxScale={1}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Touch>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, memo, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -31,7 +31,7 @@ function declared(key: string, build: () => TextStyle): TextStyle {
   return style;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   tone = "main",
   weight,
@@ -63,7 +63,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ["tabular-nums"] },

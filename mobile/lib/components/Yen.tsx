@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { Text as NativeText, StyleSheet, useWindowDimensions, View } from "react-native";
 import { HIDDEN_YEN, signedYenText, yenText } from "@/lib/i18n/numbers";
 import { usePreferences } from "@/lib/storage/preferences";
@@ -24,7 +24,7 @@ function widthInEms(text: string): number {
 }
 
 /** A yen figure. From `headline` up it is a block that shrinks to the room it has. */
-export function Yen({
+export const Yen = memo(function Yen({
   value,
   signed,
   public: isPublic,
@@ -36,7 +36,7 @@ export function Yen({
   const text = hidden ? HIDDEN_YEN : signed ? signedYenText(value) : yenText(value);
   const Drawn = TYPE[variant].size >= SMALLEST_FITTED_SIZE ? FittedFigure : Figure;
   return <Drawn {...rest} variant={variant} style={style} text={text} shrink={1} />;
-}
+});
 
 type FigureProps = Omit<TextProps, "children"> &
   Required<Pick<TextProps, "variant">> & { text: string; shrink: number };

@@ -1,7 +1,7 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
 import type { Favourite } from "@kotsubu/core/api/favourites";
 import { movementBetween } from "@kotsubu/core/market/movement";
-import { memo, type ReactNode } from "react";
+import { createContext, memo, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { MiniChart } from "@/lib/chart/MiniChart";
 import { Card } from "@/lib/components/Card";
@@ -18,23 +18,24 @@ import { useFavouriteStrings } from "./strings";
 const CHART_HEIGHT = 56;
 const PADDING = space.md;
 
+interface Charts {
+  range: ChartRange;
+  pointsByCode: ReadonlyMap<string, Favourite["points"]>;
+}
+
+/** Handed past the list and the cards, so that another range draws only what it changes. */
+export const FavouriteCharts = createContext<Charts>({ range: "1M", pointsByCode: new Map() });
+
 interface FavouriteCardProps {
   favourite: Favourite;
-  range: ChartRange;
   width: number;
 }
 
 export const FavouriteCard = memo(function FavouriteCard({
   favourite,
-  range,
   width,
 }: FavouriteCardProps): ReactNode {
-  const t = useFavouriteStrings();
   const nameOf = useInstrumentName();
-  const price = usePriceNow(favourite);
-  const { lastPrice } = price;
-  const points = endingNow(chartPointsOf(favourite.points), range, price);
-  const opening = openingOf(points, range, price.prevClose);
   return (
     <Card
       testID={`favourite-${favourite.code}`}
@@ -44,6 +45,20 @@ export const FavouriteCard = memo(function FavouriteCard({
       <Text variant="caption" weight="600" style={styles.name}>
         {nameOf(favourite)}
       </Text>
+      <OverRange favourite={favourite} width={width - 2 * PADDING - 2} />
+    </Card>
+  );
+});
+
+function OverRange({ favourite, width }: FavouriteCardProps): ReactNode {
+  const t = useFavouriteStrings();
+  const { range, pointsByCode } = useContext(FavouriteCharts);
+  const price = usePriceNow(favourite);
+  const { lastPrice } = price;
+  const points = endingNow(chartPointsOf(pointsByCode.get(favourite.code) ?? []), range, price);
+  const opening = openingOf(points, range, price.prevClose);
+  return (
+    <>
       <View style={styles.figures}>
         {lastPrice !== null && <Yen value={lastPrice} variant="lead" weight="700" public />}
         {lastPrice !== null && opening !== undefined && (
@@ -55,7 +70,7 @@ export const FavouriteCard = memo(function FavouriteCard({
           <MiniChart
             values={points.map(({ values }) => values[0]!)}
             opening={opening}
-            width={width - 2 * PADDING - 2}
+            width={width}
             height={CHART_HEIGHT}
           />
         ) : (
@@ -64,9 +79,9 @@ export const FavouriteCard = memo(function FavouriteCard({
           </Text>
         )}
       </View>
-    </Card>
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: PADDING, paddingVertical: PADDING, gap: space.xs },

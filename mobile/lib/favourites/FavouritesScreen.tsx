@@ -1,9 +1,8 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
-import { listFavourites, MAX_FAVOURITES } from "@kotsubu/core/api/favourites";
-import { FlashList } from "@shopify/flash-list";
+import { type Favourite, listFavourites } from "@kotsubu/core/api/favourites";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { queryClient, queryKeyOf } from "@/lib/api/cache";
 import { call } from "@/lib/api/call";
 import { useApi } from "@/lib/api/hooks";
@@ -12,19 +11,19 @@ import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
 import { Screen } from "@/lib/components/Screen";
 import { StaleNotice } from "@/lib/components/StaleNotice";
-import { Text } from "@/lib/components/Text";
 import { usePullToRefresh } from "@/lib/components/usePullToRefresh";
 import { WatchPrices } from "@/lib/instrument/livePrices";
 import { useInstrumentStrings } from "@/lib/instrument/strings";
-import { useRoom } from "@/lib/instrument/useRoom";
 import { Gate } from "@/lib/session/Gate";
 import { space } from "@/lib/theme";
-import { FavouriteCard } from "./FavouriteCard";
+import { FavouriteCharts } from "./FavouriteCard";
+import { FavouriteGrid } from "./FavouriteGrid";
 import { NoFavourites } from "./NoFavourites";
 import { useFavouriteStrings } from "./strings";
 
-const ROOM_FOR_TWO = 300;
-const GAP = space.sm;
+const NONE: Favourite[] = [];
+
+const codesOf = (favourites: Favourite[]): string => favourites.map(({ code }) => code).join();
 
 export function FavouritesScreen(): ReactNode {
   const title = useFavouriteStrings()("title");
@@ -50,18 +49,21 @@ async function prefetchRanges(): Promise<void> {
 function AllCharts(): ReactNode {
   const t = useFavouriteStrings();
   const words = useInstrumentStrings();
-  const { pageWidth, textRoom } = useRoom();
   const [range, setRange] = useState<ChartRange>("1M");
   const query = useApi(listFavourites, { query: { range } }, { keepPrevious: true });
   // While another range loads, the cards still show the last one.
   const [drawnRange, setDrawnRange] = useState(range);
   if (!query.isPlaceholderData && drawnRange !== range) setDrawnRange(range);
   const refreshControl = usePullToRefresh(query.refetch);
-  const items = query.data?.items ?? [];
+  const items = query.data?.items ?? NONE;
   const hasItems = items.length > 0;
-  const columns = textRoom >= ROOM_FOR_TWO ? 2 : 1;
-  const cardWidth = (pageWidth - 2 * space.gutter + GAP) / columns - GAP;
-  const used = t("used", { count: items.length, limit: MAX_FAVOURITES });
+  // Every range lists the same favourites, and the cards follow live prices by themselves.
+  const [listed, setListed] = useState(items);
+  if (codesOf(listed) !== codesOf(items)) setListed(items);
+  const charts = useMemo(
+    () => ({ range: drawnRange, pointsByCode: new Map(items.map(({ code, points }) => [code, points])) }),
+    [drawnRange, items],
+  );
 
   useEffect(() => {
     if (hasItems) void prefetchRanges();
@@ -73,49 +75,33 @@ function AllCharts(): ReactNode {
       scroll={false}
       headerRight={<IconButton icon="bell" label={words("alerts")} onPress={() => router.push("/alerts")} />}
     >
-      <WatchPrices of={items} />
+      <WatchPrices of={listed} />
       <View style={styles.top}>
         {(hasItems || query.isError) && (
           <RangePills options={SHARE_RANGES} value={range} onChange={setRange} />
         )}
         <StaleNotice query={query} />
       </View>
-      <FlashList
-        key={columns}
-        data={items}
-        numColumns={columns}
-        drawDistance={100}
-        keyExtractor={({ code }) => code}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <FavouriteCard favourite={item} range={drawnRange} width={cardWidth} />
-          </View>
+      <View style={[styles.fill, query.isPlaceholderData && styles.waiting]}>
+        {hasItems ? (
+          <FavouriteCharts value={charts}>
+            <FavouriteGrid favourites={listed} onRefresh={query.refetch} />
+          </FavouriteCharts>
+        ) : (
+          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.empty}>
+            <Loaded query={query} secondary>
+              {() => <NoFavourites />}
+            </Loaded>
+          </ScrollView>
         )}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.grid}
-        style={query.isPlaceholderData ? styles.waiting : undefined}
-        ListHeaderComponent={
-          hasItems ? (
-            <Text variant="micro" weight="500" tone="quiet" style={styles.count}>
-              {items.some(({ practice }) => practice) ? `${used} · ${words("practicePrices")}` : used}
-            </Text>
-          ) : null
-        }
-        ListEmptyComponent={
-          <Loaded query={query} secondary>
-            {() => <NoFavourites />}
-          </Loaded>
-        }
-      />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.gutter },
-  grid: { paddingHorizontal: space.gutter - GAP / 2, paddingBottom: space.hero },
-  cell: { flexGrow: 1, padding: GAP / 2 },
-  count: { padding: GAP / 2 },
+  fill: { flex: 1 },
+  empty: { paddingHorizontal: space.gutter - space.xs, paddingBottom: space.hero },
   waiting: { opacity: 0.5 },
 });

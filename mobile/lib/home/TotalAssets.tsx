@@ -1,9 +1,9 @@
 import { type AssetPoint, type Assets, getAssetHistory } from "@kotsubu/core/api/assets";
 import type { ProgressPoint } from "@kotsubu/core/api/plans";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
-import { useApi } from "@/lib/api/hooks";
+import { prefetch, useApi } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
 import { DAILY_RANGES } from "@/lib/chart/RangePills";
 import { SavingsChart } from "@/lib/chart/SavingsChart";
@@ -14,6 +14,7 @@ import { Text } from "@/lib/components/Text";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
 import { setPreferences, usePreferences } from "@/lib/storage/preferences";
+import { durationMs } from "@/lib/theme";
 import { useHomeStrings } from "./strings";
 
 function progressOf(history: AssetPoint[]): ProgressPoint[] {
@@ -24,12 +25,23 @@ function isEmptyAccount({ totalYen, paidInYen }: Assets): boolean {
   return totalYen === 0 && paidInYen === 0;
 }
 
+function prefetchRanges(): void {
+  for (const range of DAILY_RANGES) void prefetch(getAssetHistory, { query: { range } });
+}
+
 export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): ReactNode {
   const t = useHomeStrings();
   const dates = useDates();
   const { today } = useService();
   const [range, setRange] = useState<(typeof DAILY_RANGES)[number]>("1Y");
   const history = useApi(getAssetHistory, { query: { range } }, { select: progressOf, keepPrevious: true });
+  const drawn = history.data !== undefined && query.data !== undefined && !isEmptyAccount(query.data);
+
+  useEffect(() => {
+    if (!drawn) return;
+    const timer = setTimeout(prefetchRanges, durationMs.push);
+    return () => clearTimeout(timer);
+  }, [drawn]);
 
   function chartOf({ totalYen, dayChangeYen, dayChangePct, changeDate }: Assets): ReactNode {
     return (

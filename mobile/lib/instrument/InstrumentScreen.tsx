@@ -67,7 +67,7 @@ export function InstrumentScreen({ code }: { code: string }): ReactNode {
       }
       footer={
         (instrument.class === "fund" || instrument.class === "jp_stock") && (
-          <TradeBar instrument={instrument} />
+          <TradeBar code={instrument.code} fund={Boolean(instrument.fund)} />
         )
       }
     >

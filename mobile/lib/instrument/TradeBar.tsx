@@ -1,7 +1,6 @@
 import { getAssets } from "@kotsubu/core/api/assets";
-import type { Instrument } from "@kotsubu/core/api/market";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { Button } from "@/lib/components/Button";
@@ -13,7 +12,7 @@ import { space } from "@/lib/theme";
 import { useInstrumentStrings } from "./strings";
 
 /** The pinned actions. The screens that they open invite a visitor to get an account. */
-export function TradeBar({ instrument: { code, fund } }: { instrument: Instrument }): ReactNode {
+export const TradeBar = memo(function TradeBar({ code, fund }: { code: string; fund: boolean }): ReactNode {
   const t = useInstrumentStrings();
   const { holder } = useSession();
   const { data: assets } = useApi(getAssets, {}, { enabled: holder });
@@ -51,7 +50,7 @@ export function TradeBar({ instrument: { code, fund } }: { instrument: Instrumen
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   power: { flexDirection: "row", alignItems: "center", marginTop: -space.md },

@@ -3,7 +3,7 @@ import { dayOf, HOUR_MS, MINUTE_MS, yearOf } from "@kotsubu/core/calendar/day";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useService } from "@/lib/api/useService";
+import { useMarketNow, useService } from "@/lib/api/useService";
 import { Text } from "@/lib/components/Text";
 import { Touch } from "@/lib/components/Touch";
 import { useDates } from "@/lib/i18n/dates";
@@ -14,7 +14,8 @@ import { usePostStrings } from "./strings";
 function useAgeText(createdAt: string): string {
   const t = usePostStrings();
   const dates = useDates();
-  const { now, today } = useService();
+  const { today } = useService();
+  const now = useMarketNow();
   const at = Date.parse(createdAt);
   const ageMs = now - at;
   if (ageMs < MINUTE_MS) return t("justNow");
