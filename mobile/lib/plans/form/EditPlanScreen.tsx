@@ -70,7 +70,7 @@ function EditPlan({ plan, suggestedYen }: { plan: Plan; suggestedYen?: number })
         onConfirm={() => edit.mutate({ params: { id: plan.id }, body: changes })}
       >
         {preview.data && <Review fundName={fundName(plan)} choices={choices} preview={preview.data} />}
-        {pauseNote}{" "}
+        {pauseNote}
       </ConfirmDialog>
       <LeaveGuard active={isTouched && !edit.isSuccess} />
     </>

@@ -72,7 +72,6 @@ export function FormPage({ planForm, title, fund, review, children }: FormPagePr
       <ScheduleChooser {...planForm} />
       {!amountRefusal && (
         <>
-          {" "}
           <Loaded query={preview} secondary height={180}>
             {(loaded) => <Forecast preview={loaded} />}
           </Loaded>
