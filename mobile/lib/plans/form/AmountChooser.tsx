@@ -1,4 +1,5 @@
 import { fundAmountRefusal } from "@kotsubu/core/money/amounts";
+import debounce from "lodash.debounce";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/lib/components/Button";
@@ -17,18 +18,57 @@ import { usePlanFormStrings } from "./strings";
 import type { PlanForm } from "./usePlanForm";
 
 const PRESETS_YEN = { daily: [100, 500, 1000], weekly: [500, 1000, 3000], monthly: [1000, 5000, 10_000] };
+const TYPING_PAUSE_MS = 250;
 
 /** The amount, its presets, and the keypad for any other. */
 export function AmountChooser({ fields, set }: Pick<PlanForm, "fields" | "set">): ReactNode {
   const t = usePlanFormStrings();
-  const common = useCommonStrings();
-  const errorText = useErrorText();
-  const { rhythm } = usePlanWording();
+  const rhythm = usePlanWording().rhythm(fields);
   const [keying, setKeying] = useState(false);
+  // Drawing the whole form and asking for its forecast would hold up each key.
+  const [atPause] = useState(() => debounce((update: () => void) => update(), TYPING_PAUSE_MS));
   const { amountYen, frequency } = fields;
+  const change = (chosen: number): void => set({ amountYen: chosen });
+
+  function stopKeying(): void {
+    atPause.flush();
+    setKeying(false);
+  }
+
+  return (
+    <>
+      <Touch
+        feedback="dim"
+        aria-label={t("changeAmount", { amount: yenText(amountYen) })}
+        onPress={() => setKeying(true)}
+      >
+        <Figure amountYen={amountYen} rhythm={rhythm} />
+      </Touch>
+      <Presets values={PRESETS_YEN[frequency]} unit="yen" value={amountYen} onChange={change}>
+        <Chip label={t("otherAmount")} onPress={() => setKeying(true)} />
+      </Presets>
+      <Sheet open={keying} onClose={stopKeying} title={t("amount")}>
+        <Keying
+          amountYen={amountYen}
+          rhythm={rhythm}
+          onChange={(keyed) => atPause(() => change(keyed))}
+          onDone={stopKeying}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+interface FigureProps {
+  amountYen: number;
+  rhythm: string;
+}
+
+function Figure({ amountYen, rhythm }: FigureProps): ReactNode {
+  const t = usePlanFormStrings();
+  const errorText = useErrorText();
   const refusal = fundAmountRefusal(amountYen);
-  const change = (keyed: number): void => set({ amountYen: keyed });
-  const figure = (
+  return (
     <View>
       <BigAmount value={amountYen} unit="yen" label={t("amount")} invalid={refusal !== null} />
       <Text
@@ -37,27 +77,31 @@ export function AmountChooser({ fields, set }: Pick<PlanForm, "fields" | "set">)
         tone={refusal ? "danger" : "second"}
         align="center"
       >
-        {refusal ? errorText(refusal) : rhythm(fields)}
+        {refusal ? errorText(refusal) : rhythm}
       </Text>
     </View>
   );
+}
+
+function Keying({
+  amountYen,
+  rhythm,
+  onChange,
+  onDone,
+}: FigureProps & { onChange: (amountYen: number) => void; onDone: () => void }): ReactNode {
+  const common = useCommonStrings();
+  const [keyedYen, setKeyedYen] = useState(amountYen);
   return (
     <>
-      <Touch
-        feedback="dim"
-        aria-label={t("changeAmount", { amount: yenText(amountYen) })}
-        onPress={() => setKeying(true)}
-      >
-        {figure}
-      </Touch>
-      <Presets values={PRESETS_YEN[frequency]} unit="yen" value={amountYen} onChange={change}>
-        <Chip label={t("otherAmount")} onPress={() => setKeying(true)} />
-      </Presets>
-      <Sheet open={keying} onClose={() => setKeying(false)} title={t("amount")}>
-        {figure}
-        <Keypad value={amountYen} onChange={change} />
-        <Button label={common("done")} disabled={refusal !== null} onPress={() => setKeying(false)} />
-      </Sheet>
+      <Figure amountYen={keyedYen} rhythm={rhythm} />
+      <Keypad
+        value={keyedYen}
+        onChange={(keyed) => {
+          setKeyedYen(keyed);
+          onChange(keyed);
+        }}
+      />
+      <Button label={common("done")} disabled={fundAmountRefusal(keyedYen) !== null} onPress={onDone} />
     </>
   );
 }
