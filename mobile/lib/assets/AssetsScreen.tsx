@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { refresh } from "@/lib/api/cache";
 import { useApi } from "@/lib/api/hooks";
+import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
 import { Button } from "@/lib/components/Button";
 import { Change } from "@/lib/components/Change";
 import { EmptyState } from "@/lib/components/EmptyState";
@@ -76,15 +77,19 @@ function Overview({ assets }: { assets: Assets }): ReactNode {
       </View>
       <CashBalances assets={assets} />
       <OpenOrders />
-      {invested ? (
-        <>
-          <Allocation slices={allocationOf(assets)} />
-          <Holdings holdings={assets.holdings} />
-        </>
-      ) : (
-        assets.heldYen === 0 && <EmptyState icon="pie-chart" title={t("emptyTitle")} text={t("emptyText")} />
-      )}
-      <NisaGauges assets={assets} />
+      <AfterFirstFrame>
+        {invested ? (
+          <>
+            <Allocation slices={allocationOf(assets)} />
+            <Holdings holdings={assets.holdings} />
+          </>
+        ) : (
+          assets.heldYen === 0 && (
+            <EmptyState icon="pie-chart" title={t("emptyTitle")} text={t("emptyText")} />
+          )
+        )}
+        <NisaGauges assets={assets} />
+      </AfterFirstFrame>
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { ApplicationCard } from "@/lib/apply/ApplicationCard";
+import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
 import { Shortcuts } from "@/lib/components/Shortcuts";
 import { TimeJump } from "@/lib/demo/TimeJump";
 import { FavouritesSection } from "@/lib/favourites/FavouritesSection";
@@ -48,7 +49,12 @@ export function AccountHome(): ReactNode {
         plans.data && <FirstSteps needsCash={assets.data?.buyingPowerYen === 0} />
       )}
       <TimeJump banner />
-      <FavouritesSection />
+      {/* Below the fold, so the total is drawn first. */}
+      {assets.isFetched && (
+        <AfterFirstFrame>
+          <FavouritesSection />
+        </AfterFirstFrame>
+      )}
     </>
   );
 }

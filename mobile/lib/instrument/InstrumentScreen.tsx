@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { refresh } from "@/lib/api/cache";
 import { useApi } from "@/lib/api/hooks";
+import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
 import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
 import { Screen } from "@/lib/components/Screen";
@@ -46,7 +47,7 @@ export function InstrumentScreen({ code }: { code: string }): ReactNode {
       onScroll={({ nativeEvent }) => heroGone.set(nativeEvent.contentOffset.y > HERO_GONE_Y)}
       headerContent={<CompactPrice instrument={instrument} shown={heroGone} />}
       headerRight={
-        <>
+        <AfterFirstFrame>
           {instrument.fund ? (
             <IconButton
               icon="layers"
@@ -63,11 +64,13 @@ export function InstrumentScreen({ code }: { code: string }): ReactNode {
             )
           )}
           <StarButton code={instrument.code} starred={Boolean(detail?.favourite)} />
-        </>
+        </AfterFirstFrame>
       }
       footer={
         (instrument.class === "fund" || instrument.class === "jp_stock") && (
-          <TradeBar code={instrument.code} fund={Boolean(instrument.fund)} />
+          <AfterFirstFrame>
+            <TradeBar code={instrument.code} fund={Boolean(instrument.fund)} />
+          </AfterFirstFrame>
         )
       }
     >

@@ -9,6 +9,7 @@ import { Chart } from "@/lib/chart/Chart";
 import { ChartHero } from "@/lib/chart/ChartHero";
 import { DAILY_RANGES, RangePills, SHARE_RANGES } from "@/lib/chart/RangePills";
 import { useChartStrings } from "@/lib/chart/strings";
+import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
 import { Bleed } from "@/lib/components/Bleed";
 import { LoadFailure } from "@/lib/components/LoadFailure";
 import { Text } from "@/lib/components/Text";
@@ -110,17 +111,21 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
             ) : undefined
           }
           controls={
-            <RangePills
-              options={ranges}
-              value={range}
-              onChange={setRange}
-              change={lastPrice - (opening ?? lastPrice)}
-            />
+            <AfterFirstFrame>
+              <RangePills
+                options={ranges}
+                value={range}
+                onChange={setRange}
+                change={lastPrice - (opening ?? lastPrice)}
+              />
+            </AfterFirstFrame>
           }
         />
       </Bleed>
       {opening !== undefined && (
-        <PlainSentence range={range} since={since} opening={opening} lastPrice={lastPrice} />
+        <AfterFirstFrame>
+          <PlainSentence range={range} since={since} opening={opening} lastPrice={lastPrice} />
+        </AfterFirstFrame>
       )}
     </>
   );

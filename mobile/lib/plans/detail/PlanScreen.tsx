@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { refresh } from "@/lib/api/cache";
 import { useApi } from "@/lib/api/hooks";
+import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
 import { ListRow } from "@/lib/components/ListRow";
 import { Loaded } from "@/lib/components/Loaded";
 import { Screen } from "@/lib/components/Screen";
@@ -61,13 +62,15 @@ function Details({ plan }: { plan: Plan }): ReactNode {
         </View>
       </View>
       <Goal plan={plan} />
-      <PlanCalendar plan={plan} />
-      <SoFar plan={plan} />
-      <Section title={t("settings")}>
-        <ChoiceRows choices={plan} frame={plan.frame} yen={yen} />
-        <ListRow title={t("viewFund")} onPress={() => router.push(`/instrument/${plan.fundCode}`)} last />
-      </Section>
-      <CancelPlan plan={plan} />
+      <AfterFirstFrame>
+        <PlanCalendar plan={plan} />
+        <SoFar plan={plan} />
+        <Section title={t("settings")}>
+          <ChoiceRows choices={plan} frame={plan.frame} yen={yen} />
+          <ListRow title={t("viewFund")} onPress={() => router.push(`/instrument/${plan.fundCode}`)} last />
+        </Section>
+        <CancelPlan plan={plan} />
+      </AfterFirstFrame>
     </>
   );
 }
