@@ -24,17 +24,16 @@
         display: flex !important;
         visibility: hidden;
       }
-      #root {
-        display: flex;
-      }
-      /* The navigators' covered screens keep their layout and are not drawn. Collapsed to nothing, their lists
-         would mount more rows while the new screen opens, and be laid out afresh on the way back. */
+      /* This hides it, and any tab behind the front one, without styling each element afresh. */
       @supports (content-visibility: hidden) {
-        [aria-hidden="true"][style*="display: none"],
-        [style*="z-index: -1"] > [aria-hidden="true"] {
-          display: flex !important;
+        #root [aria-hidden="true"][style*="display: none"],
+        #root [style*="z-index: -1"] > [aria-hidden="true"] {
+          visibility: inherit;
           content-visibility: hidden;
         }
+      }
+      #root {
+        display: flex;
       }
       @media (prefers-color-scheme: dark) {
         body {
