@@ -1,6 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 import { DAY_MS } from "@kotsubu/core/calendar/day";
 import type { Context } from "../context";
+import { arrayLiteral, arrayParameter, batched } from "../db/batch";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 
@@ -24,16 +25,18 @@ export async function issueToken(db: Db, userId: string): Promise<string> {
   return token;
 }
 
-export async function memberWithToken(db: Db, token: string): Promise<Member | undefined> {
-  const [member] = await runPrepared<Member>(
-    db,
-    `select u.id, u.role, l.account_id, l.status as link_status, s.token_hash, s.expires_at
-     from sessions s join users u on u.id = s.user_id left join broker_links l on l.user_id = u.id
-     where s.token_hash = $1 and s.expires_at > $2`,
-    [hash("sha256", token), Date.now()],
-  );
-  return member;
-}
+const MEMBERS_SQL = `
+  select m.* from unnest(${arrayParameter(1, "text")}) as given (token_hash), lateral (
+    select u.id, u.role, l.account_id, l.status as link_status, s.token_hash, s.expires_at
+    from sessions s join users u on u.id = s.user_id left join broker_links l on l.user_id = u.id
+    where s.token_hash = given.token_hash and s.expires_at > $2 offset 0
+  ) m`;
+
+export const memberWithToken = batched<string, Member | undefined>(async (db, tokens) => {
+  const hashes = tokens.map((token) => hash("sha256", token));
+  const members = await runPrepared<Member>(db, MEMBERS_SQL, [arrayLiteral(hashes), Date.now()]);
+  return hashes.map((tokenHash) => members.find((member) => member.tokenHash === tokenHash));
+});
 
 /** Revokes one token or, without a hash, all of the member's. Their sockets close on every server. */
 export async function revokeTokens(

@@ -22,7 +22,11 @@ const CLAIM_ONE_SQL = "select id from accounts where due_at <= $1 and id = $2 fo
 
 async function visit(context: Context, trx: Db, ids: number[], now: Instant): Promise<LoadedBook[]> {
   if (ids.length === 0) return [];
-  const { loaded, market } = await loadBooks(context, trx, ids, now, { whole: true });
+  const { loaded, market } = await loadBooks(
+    context,
+    trx,
+    ids.map((accountId) => ({ accountId, now, whole: true })),
+  );
   const visited: LoadedBook[] = [];
   let snapshotCount = 0;
   for (const held of loaded) {

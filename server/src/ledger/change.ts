@@ -5,10 +5,11 @@ import type { Instant } from "@kotsubu/core/calendar/day";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { loadBooks, type LoadedBook, type Wanted } from "./load";
-import { isStaleWrite, saveBooks } from "./save";
+import type { LoadedBook, Wanted } from "./load";
+import { isStaleWrite } from "./save";
+import { inTurn, loadBook, saveBook } from "./together";
 
-interface Options extends Omit<Wanted, "requestId"> {
+interface Options extends Omit<Wanted, "accountId" | "now" | "requestId"> {
   /** The market's time unless given. */
   now?: Instant;
   /** Makes the change happen once. A repeat must have the same `content`, and gets the first result. */
@@ -22,11 +23,13 @@ async function openBook(
   options: Options,
 ): Promise<{ held: LoadedBook; market: Market }> {
   const now = options.now ?? context.clock.now();
-  const { loaded, market } = await loadBooks(context, db, [accountId], now, {
+  const { held, market } = await loadBook(db, {
     ...options,
+    context,
+    accountId,
+    now,
     requestId: options.request?.id,
   });
-  const held = loaded[0]!;
   if (mustBeWhole(held.book, market, now))
     return openBook(context, db, accountId, { ...options, whole: true });
   advance(held.book, market, now);
@@ -80,18 +83,20 @@ export async function changeAccount<Result>(
     const result = command(held.book, market);
     scheduleVisit(held.book, market);
     if (request) held.request = { id: request.id, fingerprint: fingerprint!, reply: result };
-    await saveBooks(db, [held]);
+    await saveBook(db, held);
     return { result, held };
   }
 
   // Most changes meet no other, so only a second try pays for a lock.
-  const { result, held } = await attempt(context.db).catch((error: unknown) => {
-    if (!isStaleWrite(error)) throw error;
-    return context.db.transaction().execute(async (trx) => {
-      await trx.selectFrom("accounts").select("id").where("id", "=", accountId).forUpdate().execute();
-      return attempt(trx);
-    });
-  });
+  const { result, held } = await inTurn(context, accountId, () =>
+    attempt(context.db).catch((error: unknown) => {
+      if (!isStaleWrite(error)) throw error;
+      return context.db.transaction().execute(async (trx) => {
+        await trx.selectFrom("accounts").select("id").where("id", "=", accountId).forUpdate().execute();
+        return attempt(trx);
+      });
+    }),
+  );
   if (held.book.notices.length > 0) await announce(context, [held]);
   return result;
 }

@@ -2,6 +2,7 @@ import { emptyBook, type Book, type Fill, type Market } from "@kotsubu/core/book
 import type { OrderRecord } from "@kotsubu/core/book/records";
 import type { Instant } from "@kotsubu/core/calendar/day";
 import type { Context } from "../context";
+import { arrayLiteral, arrayParameter } from "../db/batch";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 import { newRecordId } from "./ids";
@@ -22,6 +23,8 @@ export interface LoadedBook {
 }
 
 export interface Wanted {
+  accountId: number;
+  now: Instant;
   /** Instruments beyond those that the account has. */
   codes?: string[];
   /** An order or plan to read even if it has ended. */
@@ -57,6 +60,8 @@ const NEXT_TICK = `, case when t.state = 'open' and t.amount_yen is null then (
   where k.code = t.code and k.at >= t.accepted_at and k.id > coalesce(t.after_tick_id, 0) order by k.at, k.id limit 1
 ) end`;
 
+const WANTED_TYPES = ["bigint", "bigint", "uuid", "uuid", "boolean", "boolean"];
+
 // One statement, so that all parts are of one moment. Open orders can be many, so they are read only when steps may run.
 const LOAD_SQL = `
   select a.id, l.user_id, l.status = 'active' as link_active, w.whole,
@@ -67,19 +72,19 @@ const LOAD_SQL = `
       'years', array(${rowsOf(KEPT.years, "true")}),
       'plans', p.plans,
       'orders', array(${rowsOf(KEPT.orders, "w.whole and t.active", NEXT_TICK)} union all
-        ${rowsOf(KEPT.orders, "$3::uuid is not null and t.id = $3 and not (w.whole and t.active)")}),
+        ${rowsOf(KEPT.orders, "want.record_id is not null and t.id = want.record_id and not (w.whole and t.active)")}),
       'dividends', array(${rowsOf(KEPT.dividends, "w.whole and not t.paid")})
     ) as kept,
-    (${rowsOf(REQUESTS, "$4::uuid is not null and t.id = $4")}) as request
-  from accounts a
+    (${rowsOf(REQUESTS, "want.request_id is not null and t.id = want.request_id")}) as request
+  from unnest(${WANTED_TYPES.map((type, index) => arrayParameter(index + 1, type)).join()})
+    with ordinality as want (id, now, record_id, request_id, whole, ended_plans, place)
+  cross join lateral (select * from accounts where id = want.id offset 0) a
   left join lateral (select user_id, status from broker_links where account_id = a.id offset 0) l on true,
   lateral (select array(
-    ${rowsOf(KEPT.plans, "($6 or t.status <> 'cancelled' or t.pending_yen > 0 or t.id = $3::uuid)")}
+    ${rowsOf(KEPT.plans, "(want.ended_plans or t.status <> 'cancelled' or t.pending_yen > 0 or t.id = want.record_id)")}
   ) as plans offset 0) p,
-  lateral (select $5 or coalesce(a.due_at <= $2, false) or cardinality(p.plans) > 0 as whole) w`;
-
-const LOAD_ONE_SQL = `${LOAD_SQL} where a.id = $1`;
-const LOAD_MANY_SQL = `${LOAD_SQL} where a.id = any($1)`;
+  lateral (select want.whole or coalesce(a.due_at <= want.now, false) or cardinality(p.plans) > 0 as whole) w
+  order by want.place`;
 
 const byId = ([first]: Cells, [second]: Cells): number => (first! < second! ? -1 : 1);
 
@@ -118,17 +123,25 @@ export async function marketFor(
   };
 }
 
+/** The books in the order asked for, and a market with all that any of them needs. */
 export async function loadBooks(
   context: Context,
   db: Db,
-  accountIds: number[],
-  now: Instant,
-  { codes = [], recordId, requestId, whole = false, endedPlans = false }: Wanted = {},
+  wanted: readonly Wanted[],
 ): Promise<{ loaded: LoadedBook[]; market: Market }> {
-  const [text, ids] = accountIds.length === 1 ? [LOAD_ONE_SQL, accountIds[0]] : [LOAD_MANY_SQL, accountIds];
-  const rows = await runPrepared<Row>(db, text, [ids, now, recordId, requestId, whole, endedPlans]);
+  const columns = [
+    wanted.map(({ accountId }) => accountId),
+    wanted.map(({ now }) => now),
+    wanted.map(({ recordId }) => recordId),
+    wanted.map(({ requestId }) => requestId),
+    wanted.map(({ whole = false }) => whole),
+    wanted.map(({ endedPlans = false }) => endedPlans),
+  ];
+  const rows = await runPrepared<Row>(db, LOAD_SQL, columns.map(arrayLiteral));
+  // With a gap, a caller would be handed the next caller's book.
+  if (rows.length !== wanted.length) throw new Error("An account is missing");
   const loaded = rows.map(loadedFrom);
-  const needed = new Set(codes);
+  const needed = new Set(wanted.flatMap(({ codes = [] }) => codes));
   for (const { book } of loaded) {
     for (const { code, units } of book.holdings) if (units > 0) needed.add(code);
     for (const { fundCode } of book.plans) needed.add(fundCode);

@@ -1,3 +1,4 @@
+import { arrayLiteral, arrayParameter } from "../db/batch";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
 import type { Cells, Layout } from "./layout";
@@ -22,14 +23,11 @@ export function isStaleWrite(error: unknown): boolean {
   return table === "accounts" && column === "version";
 }
 
-function insertSql(layout: Layout, isSingle: boolean, firstParameter: number): string {
+function insertSql(layout: Layout, firstParameter: number): string {
   const { table, owner, fields, key } = layout;
   const all = [owner, ...fields];
-  const parameters = all
-    .map(({ type }, index) => `$${firstParameter + index}::${type}${isSingle ? "" : "[]"}`)
-    .join();
-  const source = isSingle ? `values (${parameters})` : `select * from unnest(${parameters})`;
-  const insert = `insert into ${table} (${all.map(({ column }) => column).join()}) ${source}`;
+  const arrays = all.map(({ type }, index) => arrayParameter(firstParameter + index, type));
+  const insert = `insert into ${table} (${all.map(({ column }) => column).join()}) select * from unnest(${arrays.join()})`;
   if (!key) return insert;
   const changes = fields
     .filter(({ name }) => !key.includes(name))
@@ -41,13 +39,13 @@ function insertSql(layout: Layout, isSingle: boolean, firstParameter: number): s
 
 const statements = new Map<string, string>();
 
-function statementFor(layouts: Layout[], isSingle: boolean): string {
-  const name = layouts.map(({ table }) => table).join() + String(isSingle);
+function statementFor(layouts: Layout[]): string {
+  const name = layouts.map(({ table }) => table).join();
   let text = statements.get(name);
   if (text === undefined) {
     let parameter = 1;
     const inserts = layouts.map((layout) => {
-      const insert = insertSql(layout, isSingle, parameter);
+      const insert = insertSql(layout, parameter);
       parameter += layout.fields.length + 1;
       return insert;
     });
@@ -57,14 +55,6 @@ function statementFor(layouts: Layout[], isSingle: boolean): string {
     statements.set(name, text);
   }
   return text;
-}
-
-/**
- * The driver's own array writer took a third of a batch's time. JSON's quoting suits PostgreSQL's arrays for any text
- * without control characters, and members' own words reach here only inside JSON, where those are already escaped.
- */
-function arrayLiteral(values: unknown[]): string {
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
 function columnsOf({ fields }: Layout, { owners, rows }: Batch): unknown[][] {
@@ -77,7 +67,7 @@ function columnsOf({ fields }: Layout, { owners, rows }: Batch): unknown[][] {
 }
 
 /** Writes all that has changed in these books in one statement, or nothing if any was changed by someone else. */
-export async function saveBooks(db: Db, books: LoadedBook[]): Promise<void> {
+export async function saveBooks(db: Db, books: readonly LoadedBook[]): Promise<void> {
   const batches = new Map<Layout, Batch>();
   function add(layout: Layout, owner: number | string, record: unknown, before?: Cells): void {
     const cells = layout.cellsOf(record);
@@ -98,8 +88,6 @@ export async function saveBooks(db: Db, books: LoadedBook[]): Promise<void> {
   }
 
   const layouts = WRITE_ORDER.filter((layout) => batches.has(layout));
-  const isSingle = layouts.every((layout) => batches.get(layout)!.rows.length === 1);
   const columns = layouts.flatMap((layout) => columnsOf(layout, batches.get(layout)!));
-  const values = columns.map((column) => (isSingle ? column[0] : arrayLiteral(column)));
-  await runPrepared(db, statementFor(layouts, isSingle), values);
+  await runPrepared(db, statementFor(layouts), columns.map(arrayLiteral));
 }

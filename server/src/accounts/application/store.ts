@@ -3,7 +3,7 @@ import type { Answers } from "@kotsubu/core/application/answers";
 import { isoOf } from "@kotsubu/core/calendar/day";
 import type { Selectable } from "kysely";
 import type { Db } from "../../db/database";
-import type { Keys } from "../../keys/keys";
+import type { Context } from "../../context";
 import { seal, unseal } from "../../keys/seal";
 import type { AccountTables } from "../tables";
 
@@ -31,15 +31,19 @@ export function applicationOf({
   };
 }
 
-export function answersOf(keys: Keys, { id, sealedAnswers }: ApplicationRow): Partial<Answers> {
+export function answersOf(keys: Context["keys"], { id, sealedAnswers }: ApplicationRow): Partial<Answers> {
   return sealedAnswers ? JSON.parse(unseal(keys.for(ANSWERS_KEY), id, sealedAnswers).toString()) : {};
 }
 
-export function sealAnswers(keys: Keys, id: string, answers: Partial<Answers>): Buffer {
+export function sealAnswers(keys: Context["keys"], id: string, answers: Partial<Answers>): Buffer {
   return seal(keys.for(ANSWERS_KEY), id, Buffer.from(JSON.stringify(answers)));
 }
 
-export async function detailsOf(db: Db, keys: Keys, row: ApplicationRow): Promise<DetailedApplication> {
+export async function detailsOf(
+  db: Db,
+  keys: Context["keys"],
+  row: ApplicationRow,
+): Promise<DetailedApplication> {
   const fields = answersOf(keys, row);
   const photo = await db
     .selectFrom("idPhotos")
@@ -67,7 +71,12 @@ export function updateApplication(
     .executeTakeFirstOrThrow();
 }
 
-export async function savePhoto(db: Db, keys: Keys, applicationId: string, jpeg: Buffer): Promise<void> {
+export async function savePhoto(
+  db: Db,
+  keys: Context["keys"],
+  applicationId: string,
+  jpeg: Buffer,
+): Promise<void> {
   await forgetPhoto(db, applicationId);
   await db
     .insertInto("idPhotos")
@@ -75,7 +84,11 @@ export async function savePhoto(db: Db, keys: Keys, applicationId: string, jpeg:
     .execute();
 }
 
-export async function readPhoto(db: Db, keys: Keys, applicationId: string): Promise<Buffer | undefined> {
+export async function readPhoto(
+  db: Db,
+  keys: Context["keys"],
+  applicationId: string,
+): Promise<Buffer | undefined> {
   const photo = await db
     .selectFrom("idPhotos")
     .select("sealedJpeg")
