@@ -32,7 +32,7 @@ test("every scheduled day says what happened, and opens its order", async ({ ser
     ["Mon, Jan 11, Closed", "Japan's markets are closed on this day."],
     ["Mon, Jan 18, Skipped", "The fund takes no orders on this day"],
     ["Thu, Jan 21, Ordered", "An order for ¥100 is placed."],
-    ["Fri, Jan 22, Scheduled", "An order for ¥100 goes in at 8:00."],
+    ["Fri, Jan 22, Scheduled", "An order for ¥100 goes in at 08:00."],
     ["Wed, Jan 20, Bought", "¥100 bought 91 units, at a NAV of ¥11,000."],
   ]) {
     await calendarDay(page, day).click();

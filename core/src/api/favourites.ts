@@ -98,7 +98,6 @@ export const AlertEventSchema = z.object({
   sentAt: InstantSchema,
   tradingDate: DaySchema,
 });
-export type AlertEvent = z.infer<typeof AlertEventSchema>;
 
 /** What the inbox says about an alert. */
 export const AlertNoticeSchema = z.object({ kind: z.literal("price_alert"), ...alertFacts });
