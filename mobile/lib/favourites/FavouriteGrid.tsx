@@ -28,17 +28,24 @@ export const FavouriteGrid = memo(function FavouriteGrid({
   const refreshControl = usePullToRefresh(onRefresh);
   const columns = textRoom >= ROOM_FOR_TWO ? 2 : 1;
   const cardWidth = (pageWidth - 2 * space.gutter + GAP) / columns - GAP;
+  // The list's own columns keep a row's old height when a taller card moves into it.
+  const rows = Array.from({ length: Math.ceil(favourites.length / columns) }, (_, row) =>
+    favourites.slice(row * columns, (row + 1) * columns),
+  );
   const used = t("used", { count: favourites.length, limit: MAX_FAVOURITES });
   return (
     <FlashList
       key={columns}
-      data={favourites}
-      numColumns={columns}
+      data={rows}
       drawDistance={100}
-      keyExtractor={({ code }) => code}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <FavouriteCard favourite={item} width={cardWidth} />
+      keyExtractor={(row) => row[0]!.code}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((favourite, column) => (
+            <View key={column} style={styles.cell}>
+              <FavouriteCard favourite={favourite} width={cardWidth} />
+            </View>
+          ))}
         </View>
       )}
       refreshControl={refreshControl}
@@ -55,6 +62,7 @@ export const FavouriteGrid = memo(function FavouriteGrid({
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: space.gutter - GAP / 2, paddingBottom: space.hero },
-  cell: { flexGrow: 1, padding: GAP / 2 },
+  row: { flexDirection: "row" },
+  cell: { padding: GAP / 2 },
   count: { padding: GAP / 2 },
 });
