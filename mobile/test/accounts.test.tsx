@@ -38,20 +38,18 @@ test("the consent page cannot leave our origin, and a failed load shows the mess
 
 test("the application reaches the photo, where a denied camera is explained", async () => {
   const member = await signUp();
-  await server
-    .as(member.token)
-    .patch("/application", {
-      familyName: "見本",
-      givenName: "花子",
-      familyKana: "みほん",
-      givenKana: "はなこ",
-      birthDate: "19900102",
-      postcode: "1000001",
-      address: "東京都千代田区千代田1-1",
-      building: "",
-      phone: "09012345678",
-      occupation: "student",
-    });
+  await server.as(member.token).patch("/application", {
+    familyName: "見本",
+    givenName: "花子",
+    familyKana: "みほん",
+    givenKana: "はなこ",
+    birthDate: "19900102",
+    postcode: "1000001",
+    address: "東京都千代田区千代田1-1",
+    building: "",
+    phone: "09012345678",
+    occupation: "student",
+  });
   openApp("/open-account", member);
   await press("Never", "radio");
   await press("Next");

@@ -7,7 +7,6 @@ export const jst = (time: string) => `${time.replace(" ", "T")}:00+09:00`;
 
 /** Gives `start(now)`, a server of the test's own. Every test ends with the ledger verified. */
 export const test = base.extend<{ start: (now: string) => Promise<TestServer> }>({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
   start: async ({}, provide) => {
     let server: TestServer | undefined;
     await provide(async (now) => (server = await startTestServer({ now: jst(now) })));
