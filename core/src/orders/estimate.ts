@@ -72,7 +72,10 @@ function estimateBuy(ticket: Ticket, draft: OrderDraft): Estimate {
     : sharePurchase(ticket, ticket.fees, units!, lastPrice!);
   const totalYen = totalYenOf("buy", figures);
   return {
-    ...figures,
+    grossYen: figures.grossYen,
+    commissionYen: figures.commissionYen,
+    taxYen: 0,
+    gainYen: null,
     frame,
     units,
     totalYen,

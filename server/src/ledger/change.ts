@@ -22,13 +22,16 @@ async function openBook(
   accountId: number,
   options: Options,
 ): Promise<{ held: LoadedBook; market: Market }> {
-  const now = options.now ?? context.clock.now();
+  const { now = context.clock.now(), codes, recordId, request, whole, endedPlans } = options;
   const { held, market } = await loadBook(db, {
-    ...options,
     context,
     accountId,
     now,
-    requestId: options.request?.id,
+    codes,
+    recordId,
+    requestId: request?.id,
+    whole,
+    endedPlans,
   });
   if (mustBeWhole(held.book, market, now))
     return openBook(context, db, accountId, { ...options, whole: true });
