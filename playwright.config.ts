@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: "e2e",
   // Each test starts a server and a database of its own.
   fullyParallel: true,
-  workers: process.env.CI ? "75%" : 1,
+  workers: process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },
