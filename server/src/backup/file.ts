@@ -1,5 +1,6 @@
 import { createReadStream, createWriteStream, renameSync, rmSync } from "node:fs";
 import { dirname } from "node:path";
+import { pipeline as connect } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import { z } from "zod";
@@ -44,8 +45,10 @@ export async function writeEntries(file: string, entries: AsyncIterable<Entry>):
 }
 
 export async function* readEntries(file: string): AsyncGenerator<Entry> {
+  // A failure of either stream ends the loop below with its error. `compose` can lose one that comes at the file's end.
+  const unzipped = connect(createReadStream(file), createGunzip(), () => undefined).setEncoding("utf8");
   let begun = "";
-  for await (const text of createReadStream(file).compose(createGunzip().setEncoding("utf8"))) {
+  for await (const text of unzipped) {
     const [first, ...others] = String(text).split("\n");
     const lines = [begun + first, ...others];
     begun = lines.pop()!;

@@ -1,10 +1,13 @@
+import { hash } from "node:crypto";
 import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { Readable } from "node:stream";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { backUp } from "../../src/backup/backup";
 import { storedTables } from "../../src/backup/catalogue";
+import { checkFile, writeEntries } from "../../src/backup/file";
 import { restore } from "../../src/backup/restore";
 import { withExistingDatabase } from "../../src/db/existing";
 import { verifyLedger } from "../../src/ledger/verify";
@@ -120,6 +123,25 @@ test("a restore that cannot be whole changes nothing", async () => {
   writeFileSync(file, whole);
   await restoreInto(target, file);
   expect(await contentsOf(target)).toEqual(await contentsOf(storage));
+});
+
+test("a backup that is cut short anywhere is called damaged", async () => {
+  const file = join(folderForTest(), "short.backup");
+  const rows = Array.from({ length: 40 }, (_, row) => hash("sha512", String(row)).repeat(8));
+  await writeEntries(
+    file,
+    Readable.from([
+      { kind: "kotsubu-backup", migrations: [], keyFingerprint: "" },
+      { kind: "rows", table: "ledger", rows },
+      { kind: "end" },
+    ]),
+  );
+  expect(await checkFile(file)).toMatchObject({ kind: "kotsubu-backup" });
+  const whole = readFileSync(file);
+  for (let length = whole.length - 1; length >= 0; length -= 13) {
+    writeFileSync(file, whole.subarray(0, length));
+    await expect(checkFile(file)).rejects.toThrow("is damaged");
+  }
 });
 
 test.runIf(onPostgres)("a backup taken during trading is of one instant", async () => {
