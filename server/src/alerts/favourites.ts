@@ -4,6 +4,7 @@ import { thresholdRefusal } from "@kotsubu/core/market/alerts";
 import { Refusal } from "@kotsubu/core/refusal";
 import { sql } from "kysely";
 import type { Db } from "../db/database";
+import type { AlertTables } from "./tables";
 
 /** Writing the member's settings row locks it, so their changes take turns. Gives the threshold in force. */
 async function lockSettings(trx: Db, userId: string, newThresholdPct?: number): Promise<number> {
@@ -34,11 +35,14 @@ export function saveFavourite(
       .where("code", "!=", code)
       .execute();
     if (others.length >= MAX_FAVOURITES) throw new Refusal("favourites_full");
+    const armedAt = Date.now();
     return trx
       .insertInto("favourites")
-      .values({ userId, code, alertsOn, thresholdPct, addedAt: now })
+      .values({ userId, code, alertsOn, thresholdPct, addedAt: now, armedAt })
       .onConflict((conflict) =>
-        conflict.columns(["userId", "code"]).doUpdateSet({ alertsOn: alertsOn ?? sql`favourites.alerts_on` }),
+        conflict
+          .columns(["userId", "code"])
+          .doUpdateSet({ alertsOn: alertsOn ?? sql`favourites.alerts_on`, armedAt }),
       )
       .returning(["code", "alertsOn", "addedAt"])
       .executeTakeFirstOrThrow();
@@ -50,7 +54,30 @@ export async function saveThreshold(db: Db, userId: string, thresholdPct: number
   if (refusal) throw new Refusal(refusal);
   await db.transaction().execute(async (trx) => {
     await lockSettings(trx, userId, thresholdPct);
-    await trx.updateTable("favourites").set({ thresholdPct }).where("userId", "=", userId).execute();
+    await trx
+      .updateTable("favourites")
+      .set({ thresholdPct, armedAt: Date.now() })
+      .where("userId", "=", userId)
+      .execute();
+  });
+}
+
+export function saveDevice(db: Db, device: AlertTables["pushDevices"]): Promise<void> {
+  const { sessionHash, userId, token } = device;
+  return db.transaction().execute(async (trx) => {
+    const known = await trx
+      .updateTable("pushDevices")
+      .set({ token })
+      .where("sessionHash", "=", sessionHash)
+      .returning("userId")
+      .execute();
+    if (known.length > 0) return;
+    await trx
+      .insertInto("pushDevices")
+      .values(device)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx.updateTable("favourites").set({ armedAt: Date.now() }).where("userId", "=", userId).execute();
   });
 }
 

@@ -14,7 +14,7 @@ import { z } from "zod";
 import type { Db } from "../db/database";
 import { pageFrom, readCursor } from "../http/paging";
 import { route } from "../http/route";
-import { saveThreshold } from "./favourites";
+import { saveDevice, saveThreshold } from "./favourites";
 
 const CursorSchema = z
   .string()
@@ -47,11 +47,7 @@ export function alertRoutes(app: FastifyInstance): void {
 
   route(app, registerPush, async ({ member, body: { token, permission } }) => {
     if (permission === "granted") {
-      await db
-        .insertInto("pushDevices")
-        .values({ sessionHash: member.tokenHash, userId: member.id, token })
-        .onConflict((conflict) => conflict.column("sessionHash").doUpdateSet({ token }))
-        .execute();
+      await saveDevice(db, { sessionHash: member.tokenHash, userId: member.id, token });
     } else {
       await db
         .deleteFrom("pushDevices")

@@ -9,6 +9,8 @@ export interface AlertTables {
     /** A copy of the member's setting, so that a tick finds just the watchers it concerns in one index. */
     thresholdPct: number;
     addedAt: Instant;
+    /** When, by the real clock, the member last did something that may make them due an alert. */
+    armedAt: Instant;
     id: Generated<number>;
   };
   alertSettings: { userId: string; thresholdPct: number };

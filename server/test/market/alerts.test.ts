@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { connectSocket } from "../support/socket";
 import { marketServer } from "./support";
 
@@ -56,6 +56,34 @@ test("ticks at once alert once, and the next trading day alerts again", async ()
     items: [{ pctMove: -10 }],
     nextCursor: null,
   });
+});
+
+test("later ticks alert those whom the move reaches only now, or who have changed a setting since", async () => {
+  const server = await marketServer();
+  await server.addShare("A", { "2027-01-07": 1000 });
+  const choices = [
+    {},
+    { thresholdPct: 7 },
+    { thresholdPct: 20 },
+    { alertsOn: false },
+    { permission: "denied" },
+  ];
+  const members = [];
+  for (const choice of choices) members.push(await watcher(server, "A", choice));
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime(Date.now() + 3_600_000);
+  await server.tick("A", 1060);
+  await server.tick("A", 1080);
+  await members[2].put("/alerts/settings", { thresholdPct: 6 });
+  await members[3].put("/favourites/A", { alertsOn: true });
+  await members[4].post("/push/register", { token: "late", permission: "granted" });
+  members.push(await watcher(server, "A"));
+  await server.tick("A", 1010);
+  vi.setSystemTime(Date.now() + 3_600_000);
+  await server.tick("A", 1050);
+  vi.setSystemTime(Date.now() + 3_600_000);
+  await server.tick("A", 1070);
+  expect(await Promise.all(members.map(({ moves }) => moves()))).toEqual([[6], [8], [7], [5], [5], [5]]);
 });
 
 test("a split fires none, and a signed-out device gets none", async () => {
