@@ -3,19 +3,39 @@ import { marketClosesAt } from "@kotsubu/core/calendar/hours";
 import { sql, type RawBuilder } from "kysely";
 import type { Db } from "../db/database";
 
-/** Those of these days whose close or NAV has filled an order, oldest first. A fill during the session used a tick. */
-export async function daysUsedByOrders(db: Db, code: string, days: Day[]): Promise<Day[]> {
+/**
+ * Waits for any fill of this instrument that is being saved, and fails those that are decided but not yet saved, so they
+ * are decided again once `trx` has changed the market. Locking in order keeps it from deadlocking with a save.
+ */
+async function holdBackFills(trx: Db, code: string): Promise<void> {
+  await sql`
+    update accounts set version = version + 1 where id in (
+      select id from accounts where id in (
+        select account_id from orders where active and code = ${code}
+        union all select account_id from plans where fund_code = ${code} and status <> 'cancelled'
+        union all select account_id from holdings where code = ${code} and units > 0
+      ) order by id for update
+    )`.execute(trx);
+}
+
+/**
+ * Those of these days whose close or NAV has filled an order, oldest first. A fill during the session used a tick.
+ * The answer stays true until `trx` ends.
+ */
+export async function daysUsedByOrders(trx: Db, code: string, days: Day[]): Promise<Day[]> {
   if (days.length === 0) return [];
+  await holdBackFills(trx, code);
   const { rows } = await sql<{ day: Day }>`
     select distinct day from orders
     join unnest(${days}::date[], ${days.map(marketClosesAt)}::bigint[]) as asked (day, closes_at) on pricing_date = day
-    where code = ${code} and executed_at >= closes_at order by day`.execute(db);
+    where code = ${code} and executed_at >= closes_at order by day`.execute(trx);
   return rows.map(({ day }) => day);
 }
 
 /** Whether someone who had this before `day` has traded it since, so that an action on that day comes too late. */
-export async function tradedAcross(db: Db, code: string, day: Day): Promise<boolean> {
-  const holding = await db
+export async function tradedAcross(trx: Db, code: string, day: Day): Promise<boolean> {
+  await holdBackFills(trx, code);
+  const holding = await trx
     .selectFrom("holdings")
     .select("accountId")
     .where("code", "=", code)

@@ -7,6 +7,7 @@ import type { Db } from "../db/database";
 import { tradedAcross, wakeHolders } from "../ledger/market-effects";
 import { markHistoryChanged, writeActions } from "./history";
 import { refuseChange } from "./instruments";
+import { splitsNotInPrices } from "./splits";
 import { changeMarket } from "./store";
 
 /** Shares settle in two business days, so one bought the day before the record date is too late. */
@@ -57,6 +58,10 @@ export async function recordAction(
     );
     if (unrecorded.length === 0) return;
     await writeActions(trx, [{ code, action }]);
+    if (action.kind === "split") {
+      for (const { splitDay, cause } of await splitsNotInPrices(trx, code))
+        if (splitDay === action.day) refuseChange(cause);
+    }
     await markHistoryChanged(trx, version, [code]);
   });
   await wakeHolders(db, code, now);

@@ -7,6 +7,7 @@ import { unrecordedActions } from "./actions";
 import { distributionsIn, readPriceFile, type PricedDay } from "./files/price-file";
 import { refuseLine } from "./files/table";
 import { markHistoryChanged, writeActions, writeCloses } from "./history";
+import { splitsNotInPrices } from "./splits";
 import { changeMarket } from "./store";
 import { announcePrices } from "./ticks";
 
@@ -36,6 +37,13 @@ async function compareWithStored(
   return { added: rows.filter(({ day }) => !stored.has(day)), changed };
 }
 
+async function refuseAdjustedPrices(trx: Db, code: string, written: PricedDay[]): Promise<void> {
+  for (const { closeDays, cause } of await splitsNotInPrices(trx, code)) {
+    const row = written.find(({ day }) => closeDays.includes(day));
+    if (row) refuseLine(row.line, cause);
+  }
+}
+
 /** Takes the whole file or none of it. */
 export async function importPriceFile(
   context: Context,
@@ -43,7 +51,8 @@ export async function importPriceFile(
   bytes: Uint8Array,
 ): Promise<ImportReport> {
   const { db, market, clock } = context;
-  const { rows, skipped } = readPriceFile(bytes, (await market.listing(db, code)).terms.class);
+  const { terms } = await market.listing(db, code);
+  const { rows, skipped } = readPriceFile(bytes, terms.class);
   const now = clock.now();
   const report = await changeMarket(db, async (trx, version) => {
     const { added, changed } = await compareWithStored(trx, code, rows);
@@ -52,9 +61,11 @@ export async function importPriceFile(
       { code, actions: distributionsIn(rows), today: dayOf(now) },
       (cause, action) => refuseLine(rows.find(({ day }) => day === action.day)!.line, cause),
     );
-    const closes = [...added, ...changed].map(({ day, price }) => ({ code, day, price }));
+    const written = [...added, ...changed];
+    const closes = written.map(({ day, price }) => ({ code, day, price }));
     if (closes.length + paid.length > 0) {
       await writeCloses(trx, closes);
+      if (terms.class !== "fund") await refuseAdjustedPrices(trx, code, written);
       await writeActions(
         trx,
         paid.map((action) => ({ code, action })),

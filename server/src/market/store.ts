@@ -20,6 +20,10 @@ const HISTORY_SQL = `
   ) p
   where i.code = any($1)`;
 
+export function readHistories(db: Db, codes: string[]): Promise<History[]> {
+  return runPrepared<History>(db, HISTORY_SQL, [codes]);
+}
+
 /** This server's copy of the market. Every write to the market raises its version, so a copy is never used stale. */
 export class MarketStore {
   calendar = new Calendar();
@@ -72,7 +76,7 @@ export class MarketStore {
       else missing.push(code);
     }
     if (missing.length === 0) return listings;
-    for (const history of await runPrepared<History>(db, HISTORY_SQL, [missing])) {
+    for (const history of await readHistories(db, missing)) {
       this.histories.set(history.code, history);
       listings.set(history.code, listingOf(this.instruments.get(history.code)!, history));
     }
