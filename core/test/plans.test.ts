@@ -153,6 +153,16 @@ describe("changing a plan", () => {
   });
 });
 
+test("a daily plan tells only of its first purchase, and a weekly one of each", () => {
+  const noticeCounts = [{ frequency: "daily" }, { frequency: "weekly", dayOfWeek: 2 }].map((schedule) => {
+    const { plan, moveTo, noticeKinds } = rich("2027-01-17 10:00");
+    plan(schedule);
+    moveTo("2027-02-05 21:00");
+    return noticeKinds().length;
+  });
+  expect(noticeCounts).toEqual([1, 3]);
+});
+
 test("the preview warns of the run that would overfill the frame, counting the other plans", () => {
   const { book, market, plan } = rich("2027-01-17 10:00");
   plan({ amountYen: 300_000 });

@@ -15,6 +15,7 @@ import type {
   OrderRecord,
   PlanRecord,
   SnapshotRecord,
+  TransferRecord,
   YearRecord,
 } from "./records";
 
@@ -30,10 +31,11 @@ export interface Book {
   /** Whether every active order and unpaid dividend is here. Steps run only on a whole book. */
   whole: boolean;
   linkActive: boolean;
-  /** These four hold only what was added since the book was read. */
+  /** These five hold only what was added since the book was read. */
   entries: EntryRecord[];
   missedRuns: MissedRunRecord[];
   snapshots: SnapshotRecord[];
+  unfinishedTransfers: TransferRecord[];
   notices: { createdAt: Instant; notice: MoneyNotice }[];
 }
 
@@ -88,6 +90,7 @@ export function emptyBook(account: AccountRecord): Book {
     entries: [],
     missedRuns: [],
     snapshots: [],
+    unfinishedTransfers: [],
     notices: [],
   };
 }

@@ -176,6 +176,13 @@ export interface EntryRecord {
   causeId?: string;
 }
 
+/** A deposit or withdrawal that the bank and the ledger have not both made yet. */
+export interface TransferRecord {
+  requestId: string;
+  kind: "deposit" | "withdrawal";
+  amountYen: number;
+}
+
 export interface SnapshotRecord {
   date: Day;
   totalYen: number;

@@ -19,7 +19,12 @@ const PERSONAL_TABLES = ["credentials", "sessions", "applications"] as const;
 async function refuseToStrandMoney(context: Context, userId: string): Promise<void> {
   for (const accountId of await context.linking.accountsOnlyOpenedBy(context.db, userId)) {
     const { book, market } = await readAccount(context, accountId, { whole: true });
-    const isOwed = book.dividends.some(({ paid }) => !paid);
+    const transfer = await context.db
+      .selectFrom("unfinishedTransfers")
+      .select("kind")
+      .where("accountId", "=", accountId)
+      .executeTakeFirst();
+    const isOwed = transfer !== undefined || book.dividends.some(({ paid }) => !paid);
     if (isOwed || totalAssetsYen(book, market, book.account.through) > 0)
       throw new Refusal("account_not_empty");
   }

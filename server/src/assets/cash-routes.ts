@@ -1,6 +1,4 @@
 import { deposit, listTransfers, withdraw } from "@kotsubu/core/api/assets";
-import { buyingPowerOf } from "@kotsubu/core/book/book";
-import { depositCash, withdrawCash } from "@kotsubu/core/book/cash";
 import { addDays, dayOf, instantOf } from "@kotsubu/core/calendar/day";
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
@@ -8,34 +6,19 @@ import { z } from "zod";
 import { confirmPassword } from "../auth/sign-in";
 import { pageFrom, readCursor } from "../http/paging";
 import { route } from "../http/route";
-import { changeAccount, wouldChangeAccount } from "../ledger/change";
+import { depositFromBank, withdrawToBank } from "./transfers";
 
 export function cashRoutes(app: FastifyInstance): void {
   const { context } = app;
-  const { db, dealing } = context;
+  const { db } = context;
 
-  route(app, deposit, async ({ body: { requestId, amountYen }, member: { accountId } }) => {
-    const options = { request: { id: requestId, content: ["deposit", amountYen] } };
-    // The bank is asked only for a deposit that will be credited.
-    if (await wouldChangeAccount(context, accountId, options, (book) => depositCash(book, amountYen))) {
-      await dealing.collect({ accountId, requestId, amountYen });
-    }
-    return changeAccount(context, accountId, options, (book) => {
-      depositCash(book, amountYen);
-      return { amountYen, buyingPowerYen: buyingPowerOf(book) };
-    });
-  });
+  route(app, deposit, ({ body: { requestId, amountYen }, member: { accountId } }) =>
+    depositFromBank(context, { accountId, requestId, amountYen }),
+  );
 
   route(app, withdraw, async ({ body: { requestId, amountYen, password }, member }) => {
-    const { accountId } = member;
     await confirmPassword(context, member, password);
-    const request = { id: requestId, content: ["withdrawal", amountYen] };
-    const result = await changeAccount(context, accountId, { request }, (book) => {
-      withdrawCash(book, amountYen);
-      return { amountYen, buyingPowerYen: buyingPowerOf(book) };
-    });
-    await dealing.payOut({ accountId, requestId, amountYen });
-    return result;
+    return withdrawToBank(context, { accountId: member.accountId, requestId, amountYen });
   });
 
   route(app, listTransfers, async ({ query, member }) => {

@@ -19,6 +19,7 @@ interface Topics {
 }
 
 const REPORT_LOSS_AFTER_MS = 1_000;
+const GATHER_CHANGES_MS = 200;
 
 type Event = [topic: keyof Topics, payload: unknown];
 
@@ -27,6 +28,8 @@ export class EventBus {
   private readonly handlers = new Map<keyof Topics, ((payload: never) => unknown)[]>();
   private waiting: Event[] = [];
   private lossReport: NodeJS.Timeout | undefined;
+  private readonly changedMembers = new Set<string>();
+  private gathering: NodeJS.Timeout | undefined;
   private sent: Promise<void> = Promise.resolve();
 
   private constructor(
@@ -65,8 +68,24 @@ export class EventBus {
     if (userIds.length > 0) await this.publish("members", { userIds, message });
   }
 
-  async close(): Promise<void> {
+  /** Has a member's open apps reload, shortly. However busy the server is, all such news shares one trip. */
+  accountChangedSoon(userId: string): void {
+    this.changedMembers.add(userId);
+    this.gathering ??= setTimeout(() => void this.flush(), GATHER_CHANGES_MS);
+  }
+
+  /** Sends what has been gathered, and waits for all that is on its way. */
+  async flush(): Promise<void> {
+    const userIds = [...this.changedMembers];
+    this.changedMembers.clear();
+    clearTimeout(this.gathering);
+    this.gathering = undefined;
+    await this.tellMembers(userIds, { type: "account.changed" });
     await this.sent;
+  }
+
+  async close(): Promise<void> {
+    await this.flush();
     clearTimeout(this.lossReport);
   }
 

@@ -100,6 +100,6 @@ export async function changeAccount<Result>(
       });
     }),
   );
-  if (held.book.notices.length > 0) await announce(context, [held]);
+  if (held.userId) context.events.accountChangedSoon(held.userId);
   return result;
 }

@@ -8,6 +8,7 @@ import type {
   OrderRecord,
   PlanRecord,
   SnapshotRecord,
+  TransferRecord,
   YearRecord,
 } from "@kotsubu/core/book/records";
 import { layout } from "./layout";
@@ -168,6 +169,11 @@ export const ADDED = {
     amountYen: "bigint",
   }),
   snapshots: layout<SnapshotRecord>("snapshots", { date: "date", totalYen: "bigint", paidInYen: "bigint" }),
+  unfinishedTransfers: layout<TransferRecord>("unfinished_transfers", {
+    requestId: "uuid",
+    kind: "text",
+    amountYen: "bigint",
+  }),
 };
 
 export const REQUESTS = layout<RequestRecord>("requests", { id: "uuid", fingerprint: "text", reply: "json" });

@@ -7,6 +7,7 @@ import type {
   OrderRecord,
   PlanRecord,
   SnapshotRecord,
+  TransferRecord,
   YearRecord,
 } from "@kotsubu/core/book/records";
 import type { Generated } from "kysely";
@@ -31,4 +32,6 @@ export interface MoneyTables {
   dividends: Owned<DividendRecord>;
   snapshots: Owned<SnapshotRecord>;
   requests: Owned<RequestRecord>;
+  /** `retryAt` is by the real clock. Claimed and struck off in `assets/transfers.ts`. */
+  unfinishedTransfers: Owned<TransferRecord> & { retryAt: number };
 }
