@@ -4,7 +4,7 @@ import type { OutsideHolding } from "./records";
 import { notePeakPaidIn } from "./valuation";
 
 /** The value of what `holding` has beyond the same code in `others`. */
-function surplusYen(holding: OutsideHolding, others: OutsideHolding[]): number {
+function surplusYen(holding: OutsideHolding, others: readonly OutsideHolding[]): number {
   const other = others.find(({ code }) => code === holding.code);
   const surplus = scaled(holding.quantity) - scaled(other?.quantity ?? 0);
   return surplus > 0 ? multiplyDivide(holding.valueYen, surplus, scaled(holding.quantity), "nearest") : 0;

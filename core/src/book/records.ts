@@ -36,13 +36,13 @@ export interface AccountRecord {
   through: Instant;
   dueAt: Instant | null;
   /** Codes whose price is overdue. */
-  waitingFor: string[] | null;
+  waitingFor: readonly string[] | null;
   /** Numbers its ledger entries and orders its IDs. */
   sequence: number;
   cashWarned: boolean;
   /** The version acknowledged, by fund code. */
-  prospectuses: Record<string, number> | null;
-  outside: OutsideHolding[] | null;
+  prospectuses: Readonly<Record<string, number>> | null;
+  outside: readonly Readonly<OutsideHolding>[] | null;
   outsidePaidInYen: number;
 }
 

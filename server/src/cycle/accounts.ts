@@ -4,7 +4,6 @@ import { HOUR_MS, type Instant } from "@kotsubu/core/calendar/day";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { runPrepared } from "../db/prepared";
-import { announce } from "../ledger/change";
 import { loadBooks, type LoadedBook } from "../ledger/load";
 import { saveBooks } from "../ledger/save";
 
@@ -20,7 +19,8 @@ const DUE_SQL = "select id from accounts where due_at <= $1 order by due_at, id"
 const CLAIM_SQL = `${DUE_SQL} limit ${BATCH_ACCOUNTS} for update skip locked`;
 const CLAIM_ONE_SQL = "select id from accounts where due_at <= $1 and id = $2 for update skip locked";
 
-async function visit(context: Context, trx: Db, ids: number[], now: Instant): Promise<LoadedBook[]> {
+/** Gives the members whose accounts it has saved. */
+async function visit(context: Context, trx: Db, ids: number[], now: Instant): Promise<string[]> {
   if (ids.length === 0) return [];
   const { loaded, market } = await loadBooks(
     context,
@@ -36,8 +36,9 @@ async function visit(context: Context, trx: Db, ids: number[], now: Instant): Pr
     snapshotCount += held.book.snapshots.length;
     if (snapshotCount > BATCH_SNAPSHOTS) break;
   }
-  await saveBooks(trx, visited);
-  return visited;
+  const userIds = visited.flatMap(({ userId }) => userId ?? []);
+  // Returned and not awaited, so that the books are garbage while the write is under way.
+  return saveBooks(trx, visited).then(() => userIds);
 }
 
 /** A fault in one account's data or steps, as against the database being away or out of room. */
@@ -50,17 +51,17 @@ function isOwnFault(error: unknown): boolean {
 
 /** Gives the number of accounts claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
 async function runBatch(context: Context, now: Instant, onlyId?: number): Promise<number> {
-  const { db, log } = context;
+  const { db, events, log } = context;
   let ids: number[] = [];
   try {
-    const visited = await db.transaction().execute(async (trx) => {
+    const userIds = await db.transaction().execute(async (trx) => {
       const claimed = await (onlyId === undefined
         ? runPrepared<{ id: number }>(trx, CLAIM_SQL, [now])
         : runPrepared<{ id: number }>(trx, CLAIM_ONE_SQL, [now, onlyId]));
       ids = claimed.map(({ id }) => id);
       return visit(context, trx, ids, now);
     });
-    await announce(context, visited);
+    await events.tellMembers(userIds, { type: "account.changed" });
   } catch (error) {
     if (!isOwnFault(error) || ids.length === 0) throw error;
     if (onlyId === undefined) {

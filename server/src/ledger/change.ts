@@ -6,7 +6,7 @@ import { Refusal } from "@kotsubu/core/refusal";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import type { LoadedBook, Wanted } from "./load";
-import { isStaleWrite } from "./save";
+import { isStaleWrite } from "./save-sql";
 import { inTurn, loadBook, saveBook } from "./together";
 
 interface Options extends Omit<Wanted, "accountId" | "now" | "requestId"> {
@@ -59,12 +59,6 @@ export async function wouldChangeAccount(
   const { held, market } = await openBook(context, context.db, accountId, options);
   if (!held.request) command(held.book, market);
   return !held.request;
-}
-
-/** Tells members' open apps that their accounts have moved on. */
-export async function announce({ events }: Context, books: LoadedBook[]): Promise<void> {
-  const userIds = books.flatMap(({ userId }) => userId ?? []);
-  await events.tellMembers(userIds, { type: "account.changed" });
 }
 
 /** Reads an account, lets `command` decide, and saves the result in one write. `command` may run twice. */

@@ -34,7 +34,7 @@ export const ACCOUNTS = layout<AccountRecord & { version: number }>(
     prospectuses: "jsonb",
     outside: "jsonb",
   },
-  [],
+  ["version"],
   { column: "id", type: "bigint" },
 );
 
@@ -181,7 +181,7 @@ export const REQUESTS = layout<RequestRecord>("requests", { id: "uuid", fingerpr
 export const NOTICES = layout<Book["notices"][number]>(
   "inbox",
   { createdAt: "bigint", notice: "jsonb" },
-  undefined,
+  [],
   {
     column: "user_id",
     type: "uuid",

@@ -17,7 +17,7 @@ export interface LoadedBook {
   userId: string | null;
   book: Book;
   /** The rows as they were read, to tell what has changed. */
-  original: Record<KeptPart, Cells[]>;
+  original: Record<KeptPart, Cells[]> & { account: Cells };
   /** An earlier request with the ID asked about or, when saving, the one to remember. */
   request: RequestRecord | null;
 }
@@ -34,16 +34,21 @@ export interface Wanted {
   endedPlans?: boolean;
 }
 
-interface Row {
-  id: number;
-  userId: string | null;
-  linkActive: boolean | null;
-  marketVersion: number;
-  whole: boolean;
-  account: Cells;
-  kept: Record<KeptPart, Cells[]>;
-  request: Cells | null;
-}
+/** One value for the driver to parse, where columns would each cost a call. */
+type Row = [
+  id: number,
+  userId: string | null,
+  linkActive: boolean | null,
+  marketVersion: number,
+  whole: boolean,
+  account: Cells,
+  holdings: Cells[],
+  years: Cells[],
+  plans: Cells[],
+  orders: Cells[],
+  dividends: Cells[],
+  request: Cells | null,
+];
 
 type OrderWithTick = OrderRecord & { nextTick?: Fill | null };
 
@@ -64,18 +69,17 @@ const WANTED_TYPES = ["bigint", "bigint", "uuid", "uuid", "boolean", "boolean"];
 
 // One statement, so that all parts are of one moment. Open orders can be many, so they are read only when steps may run.
 const LOAD_SQL = `
-  select a.id, l.user_id, l.status = 'active' as link_active, w.whole,
-    (select version from market_state) as market_version,
-    ${cellsSql(ACCOUNTS, "a")} as account,
-    json_build_object(
-      'holdings', array(${rowsOf(KEPT.holdings, "true")}),
-      'years', array(${rowsOf(KEPT.years, "true")}),
-      'plans', p.plans,
-      'orders', array(${rowsOf(KEPT.orders, "w.whole and t.active", NEXT_TICK)} union all
-        ${rowsOf(KEPT.orders, "want.record_id is not null and t.id = want.record_id and not (w.whole and t.active)")}),
-      'dividends', array(${rowsOf(KEPT.dividends, "w.whole and not t.paid")})
-    ) as kept,
-    (${rowsOf(REQUESTS, "want.request_id is not null and t.id = want.request_id")}) as request
+  select json_build_array(
+    a.id, l.user_id, l.status = 'active', (select version from market_state), w.whole,
+    ${cellsSql(ACCOUNTS, "a")},
+    array(${rowsOf(KEPT.holdings, "true")}),
+    array(${rowsOf(KEPT.years, "true")}),
+    p.plans,
+    array(${rowsOf(KEPT.orders, "w.whole and t.active", NEXT_TICK)} union all
+      ${rowsOf(KEPT.orders, "want.record_id is not null and t.id = want.record_id and not (w.whole and t.active)")}),
+    array(${rowsOf(KEPT.dividends, "w.whole and not t.paid")}),
+    (${rowsOf(REQUESTS, "want.request_id is not null and t.id = want.request_id")})
+  ) as row
   from unnest(${WANTED_TYPES.map((type, index) => arrayParameter(index + 1, type)).join()})
     with ordinality as want (id, now, record_id, request_id, whole, ended_plans, place)
   cross join lateral (select * from accounts where id = want.id offset 0) a
@@ -88,20 +92,22 @@ const LOAD_SQL = `
 
 const byId = ([first]: Cells, [second]: Cells): number => (first! < second! ? -1 : 1);
 
-function loadedFrom({ id, userId, linkActive, whole, account, kept, request }: Row): LoadedBook {
+function loadedFrom({ row }: { row: Row }): LoadedBook {
+  const [id, userId, linkActive, , whole, account, holdings, years, plans, orders, dividends, request] = row;
+  const original = { account, holdings, years, plans, orders, dividends };
   const book = emptyBook(ACCOUNTS.recordOf(account));
-  book.holdings = kept.holdings.map(KEPT.holdings.recordOf);
-  book.years = kept.years.map(KEPT.years.recordOf);
-  book.dividends = kept.dividends.map(KEPT.dividends.recordOf);
-  book.plans = kept.plans.sort(byId).map(KEPT.plans.recordOf);
-  book.orders = kept.orders.sort(byId).map((cells) => {
+  book.holdings = holdings.map(KEPT.holdings.recordOf);
+  book.years = years.map(KEPT.years.recordOf);
+  book.dividends = dividends.map(KEPT.dividends.recordOf);
+  book.plans = plans.sort(byId).map(KEPT.plans.recordOf);
+  book.orders = orders.sort(byId).map((cells) => {
     const order = KEPT.orders.recordOf(cells);
     const nextTick = cells[KEPT.orders.fields.length] as Fill | null | undefined;
     return nextTick ? Object.assign(order, { nextTick }) : order;
   });
   book.whole = whole;
   book.linkActive = linkActive ?? false;
-  return { id, userId, book, original: kept, request: request && REQUESTS.recordOf(request) };
+  return { id, userId, book, original, request: request && REQUESTS.recordOf(request) };
 }
 
 export async function marketFor(
@@ -137,7 +143,7 @@ export async function loadBooks(
     wanted.map(({ whole = false }) => whole),
     wanted.map(({ endedPlans = false }) => endedPlans),
   ];
-  const rows = await runPrepared<Row>(db, LOAD_SQL, columns.map(arrayLiteral));
+  const rows = await runPrepared<{ row: Row }>(db, LOAD_SQL, columns.map(arrayLiteral));
   // With a gap, a caller would be handed the next caller's book.
   if (rows.length !== wanted.length) throw new Error("An account is missing");
   const loaded = rows.map(loadedFrom);
@@ -148,5 +154,5 @@ export async function loadBooks(
     for (const { code } of book.orders) needed.add(code);
     for (const { code } of book.dividends) needed.add(code);
   }
-  return { loaded, market: await marketFor(context, db, needed, rows[0]?.marketVersion) };
+  return { loaded, market: await marketFor(context, db, needed, rows[0]?.row[3]) };
 }

@@ -14,7 +14,7 @@ export const loadBook = batched<Wanted & { context: Context }, { held: LoadedBoo
 );
 
 /** They share one write too, and so one flush to disk. If it is turned down, each is tried alone and gets its own answer. */
-export const saveBook = batched<LoadedBook, void>(async (db, books) => {
+export const saveBook = batched<LoadedBook, unknown>(async (db, books) => {
   try {
     // Locking in one order keeps two writes from deadlocking.
     await saveBooks(
