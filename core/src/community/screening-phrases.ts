@@ -1,7 +1,6 @@
-// These match the plain form of text: lower case, katakana as hiragana, and no spaces beside Japanese.
+import { anyOf, matching } from "./patterns";
 
-const anyOf = (...patterns: string[]): string => `(?:${patterns.join("|")})`;
-const matching = (...patterns: string[]): RegExp => new RegExp(anyOf(...patterns));
+// These match the plain form of text: lower case, katakana as hiragana, and no spaces beside Japanese.
 
 /** Removed first: names and idioms that hold a channel's name, and a lure's own "this is no scam". */
 export const HARMLESS = new RegExp(
@@ -129,10 +128,16 @@ export const QUESTION = matching(
   "^(?:is|are|does|do|can|will|why|how|what|which|would)\\b(?! you (?:want|like)).*\\?$",
 );
 
+/** The writer passes on what others claim, or doubts it. */
+export const HEARSAY = matching(
+  "(?:と|って)(?:いう|言う|聞|書いて|うたう|謳)|らしい|そうです|なんて(?:ない|あり|存在)|わけ(?:が|では)?(?:ない|ありません)|本当(?:ですか|でしょう|かな)|広告|夢(?:です|だ|の)",
+  "\\b(?:no such thing|claim(?:s|ed|ing)|supposedly|adverts?|ads?|too good|is it true|i wish|i doubt)\\b",
+);
+
 /** The writer is warning of a lure, or telling of one that they met. */
 export const WARNING = matching(
   "詐欺|騙|だまさ|怪し|あやし|注意|気を(?:つ|付)け|危険|危な|手口|被害|通報|ぶろっく|無視|違法|嘘|うそ|疑|信じ(?:ない|ては|ちゃ)|禁止",
-  "誘われ|勧誘|言われ(?!る)|勧められ|誘導|招待され|(?:が|も)(?:来|届き?|き)(?:た|ました)|という(?:人|話|広告|投稿|dm|めっせ)|(?:ない|ません)(?:で(?:くだ|ね)|ように|(?:ほう|方)が)",
+  "誘われ|勧誘|言われ(?!る|た(?:とお|通)り)|勧められ|誘導|招待され|(?:が|も)(?:来|届き?|き)(?:た|ました)|という(?:人|話|広告|投稿|dm|めっせ)|(?:ない|ません)(?:で(?:くだ|ね)|ように|(?:ほう|方)が)",
   "\\b(?:scam\\w*|fraud\\w*|beware|careful|warning|suspicious|red flag|an? con|stranger|fake|lying|illegal|ignore[ds]?|reported|blocked|watch out|stay away|walk away|avoid)\\b",
   "\\b(?:(?:told|asked|invited|promised|offered|messaged|sent) me|(?:anyone|someone|people|strangers?|accounts?) (?:who |that )?(?:promis|ask|offer|say|tell|invit|guarantee|claim)\\w*|if (?:anyone|someone|a stranger)|(?:don't|do not|never) (?:join|trust|add|reply|believe|dm|share|give|move|chat|talk|send|pay|click|follow))\\b",
 );

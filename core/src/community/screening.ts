@@ -1,10 +1,12 @@
 import { Refusal } from "../refusal";
+import { APPROACHES, BAITS, FALSE_FRIEND, SAVERS_TALK, type Sign } from "./lure-signs";
 import { plainForm } from "./plain-form";
 import * as phrases from "./screening-phrases";
 
 export const HOLD_REASONS = ["outside_chat", "profit_promise"] as const;
 export type HoldReason = (typeof HOLD_REASONS)[number];
 
+const SIGNS = [...BAITS, ...APPROACHES];
 const SENTENCE_END = /(?<=[。!?\n])|(?<=\.) /;
 const CLAUSE_END = /[,;、]| but /;
 const QUOTED = /「[^」]*」|『[^』]*』|"[^"]*"|“[^”]*”/g;
@@ -33,17 +35,29 @@ function promises(sentence: string): boolean {
   return promises(after.split(CLAUSE_END).slice(1).join(","));
 }
 
+/** A plain sign, or hints of two kinds. Each is harmless alone: "you can too", "my mentor", "passive income". */
+function impliedLure(sentences: string[]): HoldReason | null {
+  const statements = sentences.filter((sentence) => !phrases.HEARSAY.test(sentence));
+  const isIn = (pattern?: RegExp): boolean => statements.some((sentence) => pattern?.test(sentence));
+  const countOf = (signs: Sign[], part: keyof Sign): number =>
+    signs.filter((sign) => isIn(sign[part])).length;
+  const hintCount = countOf(SIGNS, "hint") - Number(isIn(SAVERS_TALK));
+  if (countOf(SIGNS, "plain") === 0 && hintCount < 2) return null;
+  return countOf(BAITS, "plain") + countOf(BAITS, "hint") > 0 ? "profit_promise" : "outside_chat";
+}
+
 /** Why text should wait for a moderator, or null. Warnings, denials and questions about scams pass. */
 export function screenText(text: string): HoldReason | null {
   const plain = plainForm(text).replace(phrases.HARMLESS, " ");
   if (phrases.CONTACT_DETAILS.test(plain)) return "outside_chat";
   const ownWords = phrases.WARNING.test(plain) ? plain.replace(QUOTED, " ") : plain;
+  if (FALSE_FRIEND.test(ownWords)) return "outside_chat";
   const sentences = ownWords
     .split(SENTENCE_END)
     .map((sentence) => sentence.trim())
     .filter((sentence) => sentence && !phrases.WARNING.test(sentence));
   if (invites(sentences)) return "outside_chat";
-  return sentences.some(promises) ? "profit_promise" : null;
+  return sentences.some(promises) ? "profit_promise" : impliedLure(sentences);
 }
 
 /** A name or bio is shown beside every post, so it is refused rather than held. */
