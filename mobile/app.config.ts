@@ -18,15 +18,17 @@ const FONT_FAMILIES = [
   },
 ];
 
-const PHOTO_REASONS = {
+const PERMISSION_REASONS = {
   en: {
     NSCameraUsageDescription: "Kotsubu uses the camera to photograph your ID for your account application.",
     NSPhotoLibraryUsageDescription:
       "Kotsubu uses the photo of your ID that you choose for your account application.",
+    NSFaceIDUsageDescription: "Kotsubu uses Face ID to unlock the app, if you turn the lock on.",
   },
   ja: {
     NSCameraUsageDescription: "口座の申し込みで本人確認書類を撮影するために、カメラを使用します。",
     NSPhotoLibraryUsageDescription: "口座の申し込みで、選んだ本人確認書類の写真を使用します。",
+    NSFaceIDUsageDescription: "アプリのロックをオンにした場合、解除にFace IDを使用します。",
   },
 };
 
@@ -38,7 +40,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  locales: { en: { ios: PHOTO_REASONS.en }, ja: { ios: PHOTO_REASONS.ja } },
+  locales: { en: { ios: PERMISSION_REASONS.en }, ja: { ios: PERMISSION_REASONS.ja } },
   ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APP_ID,
@@ -50,6 +52,7 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       "READ_EXTERNAL_STORAGE",
+      "READ_MEDIA_IMAGES",
       "WRITE_EXTERNAL_STORAGE",
       "SYSTEM_ALERT_WINDOW",
       "RECEIVE_BOOT_COMPLETED",
@@ -79,12 +82,13 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: PHOTO_REASONS.en.NSCameraUsageDescription,
-        photosPermission: PHOTO_REASONS.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: PERMISSION_REASONS.en.NSCameraUsageDescription,
+        photosPermission: PERMISSION_REASONS.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
-    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    ["expo-secure-store", { configureAndroidBackup: false }],
+    ["expo-local-authentication", { faceIDPermission: PERMISSION_REASONS.en.NSFaceIDUsageDescription }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
     ["expo-notifications", { icon: "./assets/splash.png", color: "#00A504" }],
   ],

@@ -10,6 +10,7 @@ import { useDocumentLanguage } from "@/lib/i18n/useDocumentLanguage";
 import { KeepPricesLive } from "@/lib/instrument/livePrices";
 import { KeepPostsFresh } from "@/lib/community/live/KeepPostsFresh";
 import { KeepFresh } from "@/lib/live/KeepFresh";
+import { AppLock } from "@/lib/lock/AppLock";
 import { durationMs } from "@/lib/theme";
 import { Themed } from "@/lib/theme/Themed";
 
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactNode {
           <KeepPostsFresh />
           <KeepPricesLive />
           <DeliverAlerts />
+          <AppLock />
         </Themed>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -30,13 +30,20 @@ afterAll(() => rmSync(copy, { recursive: true }));
 if (Platform.OS === "android") {
   test("the Android project asks for little, and allows neither backup nor plain HTTP", () => {
     const manifest = read("android/app/src/main/AndroidManifest.xml");
-    // The camera and notification permissions come from their libraries' manifests.
+    // The camera, notification and screenshot permissions come from their libraries' manifests.
     expect(allOf(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*"remove")/g)).toEqual([
       "INTERNET",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
       "VIBRATE",
     ]);
     expect(allOf(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"[^>]*"remove"/g)).toEqual(
-      expect.arrayContaining(["READ_EXTERNAL_STORAGE", "RECORD_AUDIO", "WRITE_EXTERNAL_STORAGE"]),
+      expect.arrayContaining([
+        "READ_EXTERNAL_STORAGE",
+        "READ_MEDIA_IMAGES",
+        "RECORD_AUDIO",
+        "WRITE_EXTERNAL_STORAGE",
+      ]),
     );
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).not.toContain('usesCleartextTraffic="true"');
@@ -49,9 +56,10 @@ if (Platform.OS === "android") {
     ).toHaveLength(4);
   });
 } else {
-  test("the iOS project asks only for the camera and photos, and allows no plain HTTP to the internet", () => {
+  test("the iOS project asks only for the camera, Face ID and photos, and allows no plain HTTP to the internet", () => {
     const plist = read("ios/Kotsubu/Info.plist");
-    expect(allOf(plist, /<key>NS(\w+)UsageDescription</g)).toEqual(["Camera", "PhotoLibrary"]);
+    expect(allOf(plist, /<key>NS(\w+)UsageDescription</g)).toEqual(["Camera", "FaceID", "PhotoLibrary"]);
+    expect(plist).toContain("uses Face ID to unlock");
     expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
     expect(read("ios/Kotsubu/Supporting/ja.lproj/InfoPlist.strings")).toContain("本人確認書類");
   });

@@ -7,7 +7,7 @@ import type { Dealing } from "./firm/dealing";
 import type { Custody, Linking } from "./firm/linking";
 import type { Onboarding } from "./firm/onboarding";
 import type { PriceSource } from "./firm/prices";
-import type { Keys } from "./keys/keys";
+import type { KeyUses } from "./keys/keys";
 import type { MarketStore } from "./market/store";
 import type { Settings } from "./settings";
 
@@ -20,7 +20,7 @@ export interface Context {
   custody: Custody;
   onboarding: Onboarding;
   events: EventBus;
-  keys: Pick<Keys, "for">;
+  keys: KeyUses;
   market: MarketStore;
   settings: Settings;
   log: FastifyBaseLogger;

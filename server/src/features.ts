@@ -14,7 +14,10 @@ import { planHistoryRoutes } from "./plans/history-routes";
 import { planRoutes } from "./plans/routes";
 import { practiceControlRoutes } from "./practice/control-routes";
 import { practiceLinkingRoutes } from "./practice/linking-routes";
+import { recoveryRoutes } from "./auth/recovery-routes";
 import { authRoutes } from "./auth/routes";
+import { sessionRoutes } from "./auth/session-routes";
+import { twoStepRoutes } from "./auth/two-step-routes";
 import { moderationRoutes } from "./community/moderation-routes";
 import { peopleRoutes } from "./community/people-routes";
 import { postRoutes } from "./community/post-routes";
@@ -36,6 +39,9 @@ export const FEATURES: ((app: FastifyInstance) => void | Promise<void>)[] = [
   practiceControlRoutes,
   keepCycleRunning,
   authRoutes,
+  sessionRoutes,
+  twoStepRoutes,
+  recoveryRoutes,
   deleteMemberRoute,
   linkRoutes,
   practiceLinkingRoutes,

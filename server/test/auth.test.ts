@@ -24,7 +24,7 @@ async function signIn(payload: object, remoteAddress = "127.0.0.1") {
 describe("signing up", () => {
   test("three dozen ordinary logins in a burst from one address all work", async () => {
     const ids = ["a", "hana.k+nisa@example.com", "はなこ", ...Array.from({ length: 33 }, () => randomUUID())];
-    const replies = await Promise.all(ids.map((loginId) => signUp({ loginId, password: "password123" })));
+    const replies = await Promise.all(ids.map((loginId) => signUp({ loginId, password: "maple123" })));
     expect(replies.map(({ status }) => status)).toEqual(ids.map(() => 200));
   });
 
@@ -53,6 +53,9 @@ describe("signing up", () => {
     [{ password: "short12" }, "password_too_short"],
     [{ password: "ab".repeat(65) }, "password_too_long"],
     [{ password: "12345678" }, "password_guessable"],
+    [{ password: "password123" }, "password_guessable"],
+    [{ password: "Ｓｕｎｓｈｉｎｅ１" }, "password_guessable"],
+    [{ password: "Kotsubu2027!" }, "password_guessable"],
     [{ loginId: "samesame1", password: "SameSame1" }, "password_guessable"],
     [{ displayName: "\u200b" }, "display_name_invalid"],
     [{ displayName: "𠮷".repeat(21) }, "display_name_invalid"],
@@ -154,6 +157,8 @@ describe("tokens", () => {
     const change = (currentPassword: string) =>
       first.send("POST", "/auth/password", { currentPassword, newPassword: "a newer phrase" });
     expect((await change("not it")).body.code).toBe("wrong_password");
+    const weak = { currentPassword: PASSWORD, newPassword: "1qaz2wsx" };
+    expect((await first.send("POST", "/auth/password", weak)).body.code).toBe("password_guessable");
     await change(PASSWORD);
     expect([await statusOfMe(first.token), await statusOfMe(second)]).toEqual([200, 401]);
     expect((await signIn({ loginId: first.loginId, password: PASSWORD })).status).toBe(401);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ProofSchema } from "./auth";
 import { CodeParams, DaySchema, Done, IdParams, InstantSchema, pageOf, RangeSchema } from "./common";
 import { endpoint } from "./endpoint";
 import {
@@ -152,7 +153,7 @@ export const withdraw = endpoint({
   path: "/withdrawals",
   access: "trader",
   summary: "Take cash out; asks for the password again",
-  body: Transfer.extend({ password: z.string().max(1024) }),
+  body: Transfer.extend(ProofSchema.shape),
   response: Transferred,
 });
 

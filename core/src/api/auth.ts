@@ -21,16 +21,28 @@ export const BrokerLinkSchema = z.object({
 });
 export type BrokerLink = z.infer<typeof BrokerLinkSchema>;
 
-const SignedIn = z.object({
+export const DeviceKindSchema = z.enum(["ios", "android", "web"]);
+export type DeviceKind = z.infer<typeof DeviceKindSchema>;
+
+export const SignedInSchema = z.object({
   token: z.string(),
   user: UserSchema,
   /** Kept across sign-outs and sent with later sign-ins, so that a stranger's guesses never lock this phone out. */
   deviceKey: z.string(),
 });
+export type SignedIn = z.infer<typeof SignedInSchema>;
 
 // Only the size is bounded here. The rules, in `members/rules`, answer with refusals that a form can show.
 export const PasswordSchema = z.string().max(1024);
 export const CredentialsSchema = z.object({ loginId: z.string().max(1024), password: PasswordSchema });
+export const OneTimeCodeSchema = z
+  .string()
+  .max(200)
+  .optional()
+  .describe("With two-step sign-in on: the authenticator app's code, or a recovery code");
+/** What a member shows to prove who they are. */
+export const ProofSchema = z.object({ password: PasswordSchema, oneTimeCode: OneTimeCodeSchema });
+export type Proof = z.infer<typeof ProofSchema>;
 const DisplayName = z.string().max(1024);
 
 export const signUp = endpoint({
@@ -38,8 +50,8 @@ export const signUp = endpoint({
   path: "/auth/sign-up",
   access: "anyone",
   summary: "Become a member",
-  body: CredentialsSchema.extend({ displayName: DisplayName }),
-  response: SignedIn,
+  body: CredentialsSchema.extend({ displayName: DisplayName, device: DeviceKindSchema.optional() }),
+  response: SignedInSchema,
 });
 
 export const signIn = endpoint({
@@ -47,8 +59,12 @@ export const signIn = endpoint({
   path: "/auth/sign-in",
   access: "anyone",
   summary: "Get a token",
-  body: CredentialsSchema.extend({ deviceKey: z.string().max(200).nullish() }),
-  response: SignedIn,
+  body: CredentialsSchema.extend({
+    deviceKey: z.string().max(200).nullish(),
+    device: DeviceKindSchema.optional(),
+    oneTimeCode: OneTimeCodeSchema,
+  }),
+  response: SignedInSchema,
 });
 
 export const signOut = endpoint({
@@ -68,6 +84,8 @@ export const getMembership = endpoint({
     user: UserSchema,
     /** Null for a practice member who was handed a token and has no password. */
     loginId: z.string().nullable(),
+    /** Null while two-step sign-in is off. */
+    twoStep: z.object({ recoveryCodesLeft: z.int() }).nullable(),
     link: BrokerLinkSchema.nullable(),
   }),
 });
@@ -86,7 +104,11 @@ export const changePassword = endpoint({
   path: "/auth/password",
   access: "member",
   summary: "Change the password, and sign out every other device",
-  body: z.object({ currentPassword: PasswordSchema, newPassword: PasswordSchema }),
+  body: z.object({
+    currentPassword: PasswordSchema,
+    newPassword: PasswordSchema,
+    oneTimeCode: OneTimeCodeSchema,
+  }),
   response: Done,
 });
 
@@ -103,7 +125,7 @@ export const deleteMe = endpoint({
   path: "/me/delete",
   access: "member",
   summary: "Erase the profile, personal details and posts, and cancel plans. Trade records stay",
-  body: z.object({ password: PasswordSchema }),
+  body: ProofSchema,
   response: Done,
 });
 

@@ -2,16 +2,24 @@ import { z } from "zod";
 import { Done, InstantSchema, pageOf } from "./common";
 import { PositionQuery } from "./community";
 import { AccountNoticeSchema } from "./application";
+import { DeviceKindSchema } from "./auth";
 import { CommunityNoticeSchema } from "./community-notices";
 import { endpoint } from "./endpoint";
 import { AlertNoticeSchema } from "./favourites";
 import { MoneyNoticeSchema } from "./money-notices";
+
+const SecurityNoticeSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("new_sign_in"), device: DeviceKindSchema.nullable() }),
+  z.object({ kind: z.literal(["password_changed", "two_step_on", "two_step_off"]) }),
+]);
+export type SecurityNotice = z.infer<typeof SecurityNoticeSchema>;
 
 export const NoticeSchema = z.discriminatedUnion("kind", [
   MoneyNoticeSchema,
   CommunityNoticeSchema,
   AccountNoticeSchema,
   AlertNoticeSchema,
+  SecurityNoticeSchema,
 ]);
 export type Notice = z.infer<typeof NoticeSchema>;
 

@@ -7,6 +7,8 @@ const MAX_LOGIN_ID_LENGTH = 254;
 const MIN_PASSWORD_CHARACTERS = 8;
 const MAX_PASSWORD_CHARACTERS = 128;
 const KEYBOARD_RUNS = ["01234567890", "abcdefghijklmnopqrstuvwxyz", "qwertyuiop", "asdfghjkl"];
+// A word that anyone would try on this app, with nothing around it but digits and marks.
+const OBVIOUS_WORD = /^\P{L}*(password|kotsubu|こつぶ|tsumitate|つみたて|nisa)\P{L}*$/u;
 
 /** One spelling for a login ID, whatever the width, case and stray spaces. */
 export function foldLoginId(typed: string): string {
@@ -32,7 +34,9 @@ export function passwordRefusal(typed: string, loginId = ""): RefusalCode | null
   if (characters.length < MIN_PASSWORD_CHARACTERS) return "password_too_short";
   if (characters.length > MAX_PASSWORD_CHARACTERS) return "password_too_long";
   const isRun = new Set(characters).size === 1 || KEYBOARD_RUNS.some((run) => run.includes(password));
-  return isRun || password === "password" || password === foldLoginId(loginId) ? "password_guessable" : null;
+  return isRun || OBVIOUS_WORD.test(password) || password === foldLoginId(loginId)
+    ? "password_guessable"
+    : null;
 }
 
 export function displayNameRefusal(typed: string): RefusalCode | null {

@@ -15,4 +15,9 @@ export class ApiError extends Error {
   get uncertain(): boolean {
     return this.status === 0 || this.status >= 500;
   }
+
+  /** The second step's code was missing, wrong or spent. */
+  get isAboutCode(): boolean {
+    return this.code === "code_required" || this.code === "wrong_code" || this.code === "code_used";
+  }
 }

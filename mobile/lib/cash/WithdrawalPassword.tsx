@@ -6,6 +6,7 @@ import { TextField } from "@/lib/components/TextField";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { RetryPrompt } from "@/lib/send/RetryPrompt";
 import type { BodyOf, Sender } from "@/lib/send/useSendOnce";
+import { useSecondStep } from "@/lib/session/useSecondStep";
 import { useCashStrings } from "./strings";
 
 interface WithdrawalPasswordProps {
@@ -20,39 +21,40 @@ export function WithdrawalPassword({ sender, amountYen }: WithdrawalPasswordProp
   const [password, setPassword] = useState("");
   const [missing, setMissing] = useState(false);
   const wrong = sender.error?.code === "wrong_password";
+  const { oneTimeCode, field: codeField, otherError } = useSecondStep(sender.error, submit);
+  const error = wrong ? null : otherError;
 
   function submit(): void {
     if (password === "") setMissing(true);
-    else sender.send({ amountYen, password });
+    else sender.send({ amountYen, password, oneTimeCode });
   }
 
-  const field = (
-    <TextField
-      label={t("password")}
-      hint={t("passwordHint")}
-      error={missing ? t("passwordMissing") : wrong ? errorText(sender.error) : undefined}
-      secureTextEntry
-      autoComplete="current-password"
-      value={password}
-      onChangeText={(typed) => {
-        setPassword(typed);
-        setMissing(false);
-        sender.clearError();
-      }}
-      onSubmitEditing={submit}
-    />
+  const fields = (
+    <>
+      <TextField
+        label={t("password")}
+        hint={t("passwordHint")}
+        error={missing ? t("passwordMissing") : wrong ? errorText(sender.error) : undefined}
+        secureTextEntry
+        autoComplete="current-password"
+        value={password}
+        onChangeText={(typed) => {
+          setPassword(typed);
+          setMissing(false);
+          sender.clearError();
+        }}
+        onSubmitEditing={submit}
+      />
+      {codeField}
+    </>
   );
   if (sender.unconfirmed) {
-    return (
-      <RetryPrompt sender={{ ...sender, retry: submit, error: wrong ? null : sender.error }}>
-        {field}
-      </RetryPrompt>
-    );
+    return <RetryPrompt sender={{ ...sender, retry: submit, error }}>{fields}</RetryPrompt>;
   }
   return (
     <>
-      {field}
-      {sender.error && !wrong && <Banner kind="warning" text={errorText(sender.error)} />}
+      {fields}
+      {error && <Banner kind="warning" text={errorText(error)} />}
       <Button label={t("confirm")} busy={sender.isSending} needsServer onPress={submit} />
     </>
   );

@@ -7,6 +7,7 @@ import { useErrorText } from "@/lib/i18n/useErrorText";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { usePlanStrings } from "@/lib/plans/strings";
+import { useSecurityStrings } from "@/lib/security/strings";
 import { useSessionStrings } from "@/lib/session/strings";
 import { useSession } from "@/lib/session/useSession";
 import { useInboxStrings } from "./strings";
@@ -28,6 +29,7 @@ export function useNoticeView(): (notice: Notice) => NoticeView | undefined {
   const planWords = usePlanStrings();
   const applicationWords = useApplicationStatusStrings();
   const sessionWords = useSessionStrings();
+  const securityWords = useSecurityStrings();
   const errorText = useErrorText();
   const nameOf = useInstrumentName();
   const dates = useDates();
@@ -78,6 +80,21 @@ export function useNoticeView(): (notice: Notice) => NoticeView | undefined {
           title: sessionWords("relinkTitle"),
           text: sessionWords("relinkText"),
           path: "/link",
+        };
+      case "new_sign_in": {
+        const title = securityWords(notice.kind, {
+          name: securityWords(`device.${notice.device ?? "other"}`),
+        });
+        return { icon: "smartphone", title, text: securityWords("notYou"), path: "/devices" };
+      }
+      case "password_changed":
+      case "two_step_on":
+      case "two_step_off":
+        return {
+          icon: "key",
+          title: securityWords(notice.kind),
+          text: securityWords("notYourChange"),
+          path: "/settings",
         };
       case "replied":
       case "answered":

@@ -25,8 +25,8 @@ export interface Sender<Body> {
   isSending: boolean;
   /** Why the last try was turned down. A lost reply is no refusal: it sets `unconfirmed`. */
   error: ApiError | null;
-  /** What was sent and never answered, without its password. It outlives a restart. */
-  unconfirmed: Omit<Body, "password"> | null;
+  /** What was sent and never answered, without its password or code. It outlives a restart. */
+  unconfirmed: Omit<Body, "password" | "oneTimeCode"> | null;
   retry: () => void;
   /** Stops asking about what is unconfirmed. */
   discard: () => void;
@@ -56,8 +56,8 @@ export function useUnconfirmed<Body>(slot: string): Body | null {
 }
 
 /** Only a broken rule proves that an earlier try did nothing: other refusals come before the ID is looked up. */
-function provesNothingHappened({ status, code }: ApiError): boolean {
-  return status === 422 && code !== "wrong_password";
+function provesNothingHappened({ status, code, isAboutCode }: ApiError): boolean {
+  return status === 422 && code !== "wrong_password" && !isAboutCode;
 }
 
 /** Sends a write so that it happens once, however often it is tried. Nothing is ever sent by itself. */
@@ -86,7 +86,7 @@ export function useSendOnce<E extends Endpoint>(
   async function send(body: BodyOf<E>): Promise<void> {
     if (flights.get()[slot]) return;
     if (!onlineManager.isOnline()) return setError(new ApiError("offline"));
-    const kept = { ...(body as object), password: undefined };
+    const kept = { ...(body as object), password: undefined, oneTimeCode: undefined };
     const earlier = savedIn(disk.getString(key));
     const isRetry = earlier !== null && JSON.stringify(earlier.body) === JSON.stringify(kept);
     const requestId = isRetry ? earlier.requestId : newRequestId();

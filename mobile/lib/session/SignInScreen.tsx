@@ -7,10 +7,12 @@ import { Button } from "@/lib/components/Button";
 import { FormField } from "@/lib/components/FormField";
 import { StepScreen } from "@/lib/components/StepScreen";
 import { useErrorText } from "@/lib/i18n/useErrorText";
+import { DEVICE } from "./device";
 import { SampleMembers } from "./SampleMembers";
 import { useSessionStrings } from "./strings";
 import { LOGIN_ID_INPUT } from "./loginIdInput";
 import { useEntry } from "./useEntry";
+import { useSecondStep } from "./useSecondStep";
 import { readSecret } from "./vault";
 
 export function SignInScreen(): ReactNode {
@@ -19,13 +21,19 @@ export function SignInScreen(): ReactNode {
   const { enter, switchTo } = useEntry();
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: { loginId: "", password: "" } });
   const request = useApiMutation(signIn, { refreshes: [], onSuccess: enter });
+  const { oneTimeCode, field, otherError } = useSecondStep(request.error, submit);
 
   function send({ loginId, password }: { loginId: string; password: string }): void {
     if (!request.isPending)
-      request.mutate({ body: { loginId, password, deviceKey: readSecret("deviceKey") } });
+      request.mutate({
+        body: { loginId, password, oneTimeCode, device: DEVICE, deviceKey: readSecret("deviceKey") },
+      });
   }
 
-  const submit = (): void => void handleSubmit(send)();
+  function submit(): void {
+    void handleSubmit(send)();
+  }
+
   return (
     <StepScreen
       question={t("signInTitle")}
@@ -50,7 +58,9 @@ export function SignInScreen(): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      {request.error && <Banner kind="warning" text={errorText(request.error)} />}
+      {field}
+      {otherError && <Banner kind="warning" text={errorText(otherError)} />}
+      <Button kind="quiet" compact label={t("forgot")} onPress={() => switchTo("/reset-password")} />
       <Button kind="quiet" compact label={t("signUp")} onPress={() => switchTo("/sign-up")} />
       <SampleMembers onPick={send} />
     </StepScreen>

@@ -8,9 +8,13 @@ import { Button } from "@/lib/components/Button";
 import { FormField } from "@/lib/components/FormField";
 import { StepScreen } from "@/lib/components/StepScreen";
 import { useErrorText } from "@/lib/i18n/useErrorText";
+import { DEVICE } from "./device";
+import { placeRefusal } from "./placeRefusal";
 import { useSessionStrings } from "./strings";
 import { LOGIN_ID_INPUT } from "./loginIdInput";
 import { useEntry } from "./useEntry";
+
+const FIELD_OF = { login_id_taken: "loginId", password_guessable: "password" } as const;
 
 export function SignUpScreen(): ReactNode {
   const t = useSessionStrings();
@@ -22,10 +26,12 @@ export function SignUpScreen(): ReactNode {
   const request = useApiMutation(signUp, {
     refreshes: [],
     onSuccess: enter,
-    onError: ({ code }) =>
-      code === "login_id_taken" && setError("loginId", { message: code }, { shouldFocus: true }),
+    onError: placeRefusal(FIELD_OF, setError),
   });
-  const submit = (): void => void handleSubmit((body) => !request.isPending && request.mutate({ body }))();
+  const submit = (): void =>
+    void handleSubmit(
+      (typed) => !request.isPending && request.mutate({ body: { ...typed, device: DEVICE } }),
+    )();
   return (
     <StepScreen
       question={t("signUpTitle")}
@@ -62,7 +68,7 @@ export function SignUpScreen(): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      {request.error && request.error.code !== "login_id_taken" && (
+      {request.error && !(request.error.code in FIELD_OF) && (
         <Banner kind="warning" text={errorText(request.error)} />
       )}
       <Button kind="quiet" compact label={t("haveLogin")} onPress={() => switchTo("/sign-in")} />

@@ -1,5 +1,4 @@
-import { getMembership, type signIn } from "@kotsubu/core/api/auth";
-import type { Reply } from "@kotsubu/core/api/endpoint";
+import { getMembership, type SignedIn } from "@kotsubu/core/api/auth";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { queryClient, queryKeyOf } from "@/lib/api/cache";
@@ -11,11 +10,11 @@ import { writeSecret } from "./vault";
 interface Entry {
   /** Where the visitor was heading when asked for a login. */
   next: "open-account" | "link" | undefined;
-  enter: (reply: Reply<typeof signIn>) => Promise<void>;
-  switchTo: (path: "/sign-in" | "/sign-up") => void;
+  enter: (reply: SignedIn) => Promise<void>;
+  switchTo: (path: "/sign-in" | "/sign-up" | "/reset-password") => void;
 }
 
-/** What sign-in and sign-up share: starting the session, then going on or back. */
+/** What sign-in, sign-up and a reset share: starting the session, then going on or back. */
 export function useEntry(): Entry {
   const asked = useLocalSearchParams().next;
   const next = asked === "open-account" || asked === "link" ? asked : undefined;

@@ -1,27 +1,16 @@
 import { deleteMe } from "@kotsubu/core/api/auth";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useApiMutation } from "@/lib/api/hooks";
-import { ConfirmDialog } from "@/lib/components/ConfirmDialog";
-import { TextField } from "@/lib/components/TextField";
 import { showToast } from "@/lib/components/Toast";
 import { forgetUnconfirmed } from "@/lib/send/slots";
-import { useSessionStrings } from "@/lib/session/strings";
+import { ProofDialog } from "@/lib/session/ProofDialog";
 import { endSession } from "@/lib/session/token";
 import { useSession } from "@/lib/session/useSession";
 import { useSettingsStrings } from "./strings";
 
-export function DeleteDialog({
-  hasPassword,
-  ...sheet
-}: {
-  hasPassword: boolean;
-  open: boolean;
-  onClose: () => void;
-}): ReactNode {
+export function DeleteDialog(sheet: { open: boolean; onClose: () => void }): ReactNode {
   const t = useSettingsStrings();
-  const tSession = useSessionStrings();
   const { user } = useSession();
-  const [password, setPassword] = useState("");
   const request = useApiMutation(deleteMe, {
     refreshes: [],
     onSuccess: () => {
@@ -31,30 +20,12 @@ export function DeleteDialog({
     },
   });
   return (
-    <ConfirmDialog
+    <ProofDialog
       {...sheet}
-      onClosed={() => {
-        setPassword("");
-        request.reset();
-      }}
       title={t("deleteTitle")}
       message={t("deleteText")}
       confirmLabel={t("deleteConfirm")}
-      destructive
-      needsServer
-      busy={request.isPending}
-      error={request.error}
-      onConfirm={() => request.mutate({ body: { password } })}
-    >
-      {hasPassword && (
-        <TextField
-          label={tSession("password")}
-          value={password}
-          onChangeText={setPassword}
-          secureTextEntry
-          autoComplete="current-password"
-        />
-      )}
-    </ConfirmDialog>
+      request={request}
+    />
   );
 }

@@ -6,8 +6,12 @@ import { useApiMutation } from "@/lib/api/hooks";
 import { ConfirmDialog } from "@/lib/components/ConfirmDialog";
 import { FormField } from "@/lib/components/FormField";
 import { showToast } from "@/lib/components/Toast";
+import { placeRefusal } from "@/lib/session/placeRefusal";
 import { useSessionStrings } from "@/lib/session/strings";
+import { useSecondStep } from "@/lib/session/useSecondStep";
 import { useSettingsStrings } from "./strings";
+
+const FIELD_OF = { wrong_password: "currentPassword", password_guessable: "newPassword" } as const;
 
 export function PasswordDialog({
   loginId,
@@ -29,14 +33,22 @@ export function PasswordDialog({
       onClose();
       showToast(t("passwordChanged"));
     },
-    onError: ({ code }) => code === "wrong_password" && setError("currentPassword", { message: code }),
+    onError: placeRefusal(FIELD_OF, setError),
   });
+  const { oneTimeCode, field, otherError, clear } = useSecondStep(request.error, submit);
+
+  function submit(): void {
+    if (!request.isPending)
+      void handleSubmit((typed) => request.mutate({ body: { ...typed, oneTimeCode } }))();
+  }
+
   return (
     <ConfirmDialog
       open={open}
       onClose={onClose}
       onClosed={() => {
         reset();
+        clear();
         request.reset();
       }}
       title={t("changePassword")}
@@ -44,8 +56,8 @@ export function PasswordDialog({
       confirmLabel={t("changePassword")}
       needsServer
       busy={request.isPending}
-      error={request.error?.code === "wrong_password" ? null : request.error}
-      onConfirm={() => void handleSubmit((body) => request.mutate({ body }))()}
+      error={otherError && otherError.code in FIELD_OF ? null : otherError}
+      onConfirm={submit}
     >
       <FormField
         control={control}
@@ -64,6 +76,7 @@ export function PasswordDialog({
         secureTextEntry
         autoComplete="new-password"
       />
+      {field}
     </ConfirmDialog>
   );
 }

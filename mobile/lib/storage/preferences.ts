@@ -6,6 +6,7 @@ export interface Preferences {
   theme: "system" | "light" | "dark";
   riseColour: "green" | "red";
   amountsHidden: boolean;
+  appLock: boolean;
 }
 
 const KEY = "preferences";
@@ -15,6 +16,7 @@ const preferences = createStore<Preferences>({
   theme: "system",
   riseColour: "green",
   amountsHidden: false,
+  appLock: false,
   ...JSON.parse(deviceDisk.getString(KEY) ?? "{}"),
 });
 

@@ -5,8 +5,8 @@ import { totalAssetsYen } from "@kotsubu/core/book/valuation";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { FastifyInstance } from "fastify";
 import { eraseFavouritesAndAlerts } from "../alerts/favourites";
+import { confirmIdentity } from "../auth/confirm";
 import { lockMember } from "../auth/members";
-import { confirmPassword } from "../auth/sign-in";
 import { eraseMember } from "../community/erase";
 import type { Context } from "../context";
 import { route } from "../http/route";
@@ -36,7 +36,7 @@ export function deleteMemberRoute(app: FastifyInstance): void {
   const { db, clock, events } = context;
 
   route(app, deleteMe, async ({ member, body }) => {
-    await confirmPassword(context, member, body.password);
+    await confirmIdentity(context, member, body);
     await refuseToStrandMoney(context, member.id);
     if (member.accountId !== null) await stopPlans(context, member.accountId, cancelPlan);
     const now = clock.now();

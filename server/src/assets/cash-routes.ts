@@ -3,7 +3,7 @@ import { addDays, dayOf, instantOf } from "@kotsubu/core/calendar/day";
 import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 import { z } from "zod";
-import { confirmPassword } from "../auth/sign-in";
+import { confirmIdentity } from "../auth/confirm";
 import { pageFrom, readCursor } from "../http/paging";
 import { route } from "../http/route";
 import { depositFromBank, withdrawToBank } from "./transfers";
@@ -16,8 +16,8 @@ export function cashRoutes(app: FastifyInstance): void {
     depositFromBank(context, { accountId, requestId, amountYen }),
   );
 
-  route(app, withdraw, async ({ body: { requestId, amountYen, password }, member }) => {
-    await confirmPassword(context, member, password);
+  route(app, withdraw, async ({ body: { requestId, amountYen, ...proof }, member }) => {
+    await confirmIdentity(context, member, proof);
     return withdrawToBank(context, { accountId: member.accountId, requestId, amountYen });
   });
 

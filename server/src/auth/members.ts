@@ -1,10 +1,13 @@
-import type { User } from "@kotsubu/core/api/auth";
+import type { getMembership, User } from "@kotsubu/core/api/auth";
+import type { Reply } from "@kotsubu/core/api/endpoint";
 import { isoOf, type Instant } from "@kotsubu/core/calendar/day";
 import { foldLoginId } from "@kotsubu/core/members/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import { tidyLine } from "@kotsubu/core/text/characters";
 import type { Selectable } from "kysely";
+import { validate as isUuid } from "uuid";
 import type { Db } from "../db/database";
+import { runPrepared } from "../db/prepared";
 import { hashPassword } from "./passwords";
 import type { MemberTables } from "./tables";
 
@@ -26,13 +29,37 @@ export async function readUser(db: Db, userId: string): Promise<User> {
   return userOf(await db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirstOrThrow());
 }
 
-export async function loginIdOf(db: Db, userId: string): Promise<string | null> {
-  const stored = await db
-    .selectFrom("credentials")
-    .select("loginId")
-    .where("userId", "=", userId)
-    .executeTakeFirst();
-  return stored?.loginId ?? null;
+const LOGIN_SQL = `
+  select c.login_id, s.active, (select count(*) from recovery_codes r where r.user_id = s.user_id) as codes_left
+  from credentials c left join second_steps s using (user_id) where c.user_id = $1`;
+
+export async function readLogin(
+  db: Db,
+  userId: string,
+): Promise<Pick<Reply<typeof getMembership>, "loginId" | "twoStep">> {
+  const [login] = await runPrepared<{ loginId: string; active: boolean | null; codesLeft: number }>(
+    db,
+    LOGIN_SQL,
+    [userId],
+  );
+  return {
+    loginId: login?.loginId ?? null,
+    twoStep: login?.active ? { recoveryCodesLeft: login.codesLeft } : null,
+  };
+}
+
+/** The member whom an operator means by a login ID or an ID. Anyone can take another's ID as their login ID. */
+export async function memberNamed(db: Db, name: string): Promise<string> {
+  const byLoginId = db.selectFrom("credentials").select("userId").where("loginId", "=", foldLoginId(name));
+  const [member, another] = await db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "in", isUuid(name) ? [name, byLoginId] : [byLoginId])
+    .where("deletedAt", "is", null)
+    .execute();
+  if (!member) throw new Refusal("unknown_member");
+  if (another) throw new Refusal("member_ambiguous");
+  return member.id;
 }
 
 /** A member without a login ID and password can act only with a token that they were handed. */

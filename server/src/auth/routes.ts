@@ -1,26 +1,19 @@
-import {
-  changePassword,
-  editProfile,
-  getMembership,
-  signIn,
-  signOut,
-  signOutEverywhere,
-  signUp,
-} from "@kotsubu/core/api/auth";
+import { changePassword, editProfile, getMembership, signIn, signUp } from "@kotsubu/core/api/auth";
 import { DONE } from "@kotsubu/core/api/common";
 import { refuseUnsafeProfile } from "@kotsubu/core/community/screening";
-import { bioRefusal, displayNameRefusal, loginIdRefusal, passwordRefusal } from "@kotsubu/core/members/rules";
+import { bioRefusal, displayNameRefusal, foldLoginId, loginIdRefusal } from "@kotsubu/core/members/rules";
 import { Refusal, type RefusalCode } from "@kotsubu/core/refusal";
 import { countCharacters, tidyLine, tidyText } from "@kotsubu/core/text/characters";
 import type { FastifyInstance } from "fastify";
 import { readLink } from "../accounts/links";
 import { route } from "../http/route";
-import { networkOf } from "../limits/network";
 import { countAttempt } from "../limits/strict";
-import { createMember, loginIdOf, readUser } from "./members";
-import { hashPassword } from "./passwords";
-import { revokeOtherTokens, revokeTokens } from "./sessions";
-import { confirmPassword, signInWith, startSession } from "./sign-in";
+import { confirmCredentials } from "./confirm";
+import { changeCredentials, readCredentials, requireCredentials, storePassword } from "./credentials";
+import { createMember, readLogin, readUser } from "./members";
+import { hashPassword, refuseWeakPassword } from "./passwords";
+import { signInWith, startSession } from "./sign-in";
+import { sourceOf } from "./sources";
 import { GUESS_WINDOW_MS } from "./throttle";
 
 const SIGN_UPS_FROM_ONE_ADDRESS = 500;
@@ -35,47 +28,41 @@ export function authRoutes(app: FastifyInstance): void {
 
   route(app, signUp, async ({ body, request }) => {
     const { loginId, password, displayName } = body;
-    refuseIf(
-      loginIdRefusal(loginId) ?? passwordRefusal(password, loginId) ?? displayNameRefusal(displayName),
-    );
+    const source = sourceOf(request, body);
+    refuseIf(loginIdRefusal(loginId));
+    await refuseWeakPassword(password, loginId);
+    refuseIf(displayNameRefusal(displayName));
     refuseUnsafeProfile({ displayName });
     await countAttempt(db, {
-      key: `sign-up:${networkOf(request.ip)}`,
+      key: `sign-up:${source.address}`,
       limit: SIGN_UPS_FROM_ONE_ADDRESS,
       windowMs: GUESS_WINDOW_MS,
     });
-    const user = await createMember(db, { ...body, createdAt: clock.now() });
-    return startSession(db, user.id, networkOf(request.ip));
+    const user = await createMember(db, { loginId, password, displayName, createdAt: clock.now() });
+    request.subjectId = user.id;
+    return startSession(db, user.id, source);
   });
 
-  route(app, signIn, ({ body: { loginId, password, deviceKey }, request }) =>
-    signInWith(db, loginId, password, { address: networkOf(request.ip), deviceKey }),
-  );
-
-  route(app, signOut, async ({ member }) => {
-    await revokeTokens(context, member.id, member.tokenHash);
-    return DONE;
+  route(app, signIn, async ({ body, request }) => {
+    const loginId = foldLoginId(body.loginId);
+    const stored = await readCredentials(db, "loginId", loginId);
+    request.subjectId = stored?.userId;
+    return signInWith(context, { ...body, loginId, stored }, sourceOf(request, body));
   });
 
-  route(app, signOutEverywhere, async ({ member }) => {
-    await revokeTokens(context, member.id);
-    return DONE;
-  });
-
-  route(app, changePassword, async ({ body, member }) => {
-    const loginId = await loginIdOf(db, member.id);
-    if (loginId === null) throw new Refusal("no_password");
-    refuseIf(passwordRefusal(body.newPassword, loginId));
-    await confirmPassword(context, member, body.currentPassword);
-    const passwordHash = await hashPassword(body.newPassword);
-    await db.updateTable("credentials").set({ passwordHash }).where("userId", "=", member.id).execute();
-    await revokeOtherTokens(context, member);
+  route(app, changePassword, async ({ body: { currentPassword, newPassword, oneTimeCode }, member }) => {
+    const proved = await requireCredentials(db, member.id);
+    await refuseWeakPassword(newPassword, proved.loginId);
+    await confirmCredentials(context, member, proved, { password: currentPassword, oneTimeCode });
+    const passwordHash = await hashPassword(newPassword);
+    const change = { proved, kind: "password_changed", keptTokenHash: member.tokenHash } as const;
+    await changeCredentials(context, change, (trx) => storePassword(trx, member.id, passwordHash));
     return DONE;
   });
 
   route(app, getMembership, async ({ member }) => ({
     user: await readUser(db, member.id),
-    loginId: await loginIdOf(db, member.id),
+    ...(await readLogin(db, member.id)),
     link: await readLink(db, member.id, clock.now()),
   }));
 

@@ -11,6 +11,7 @@ export const GUESSES_FROM_ONE_SOURCE = 10;
 export interface Allowance {
   key: string;
   limit: number;
+  windowMs?: number;
 }
 
 // One guesser's tries take turns on a server, so that a burst of right ones is not mistaken for guessing.
@@ -23,7 +24,7 @@ function askToWait(error: unknown): never {
 }
 
 /**
- * Counts a guess at a password before checking it, so that a burst cannot outrun the limit. A right guess
+ * Counts a guess at a password or code before checking it, so that a burst cannot outrun the limit. A right guess
  * clears the guesser's own count. That count comes first, so one guesser cannot use up the shared ones.
  */
 export function throttleGuess<Found>(
@@ -33,7 +34,7 @@ export function throttleGuess<Found>(
 ): Promise<Found> {
   return turns.memo(own.key).runExclusive(async () => {
     for (const allowance of [own, ...shared]) {
-      await countAttempt(db, { ...allowance, windowMs: GUESS_WINDOW_MS }).catch(askToWait);
+      await countAttempt(db, { windowMs: GUESS_WINDOW_MS, ...allowance }).catch(askToWait);
     }
     const found = await check();
     if (found) await forgetAttempts(db, own.key);

@@ -34,11 +34,15 @@ export async function backUp(settings: Settings, file: string): Promise<void> {
   const taken = [file, keyFileBeside(file)].find((path) => existsSync(path));
   if (taken) throw new Error(`${taken} already exists. Choose another name.`);
   await withExistingDatabase(settings, async (db) => {
-    const keys = await checkedKey(db, settings);
-    await db
+    const keys = await db
       .transaction()
       .setIsolationLevel("repeatable read")
-      .execute((trx) => writeEntries(file, entriesOf(trx, keys.fingerprint)));
+      .execute(async (trx) => {
+        // Checked in the same snapshot as the rows, in case the key is being rotated.
+        const checked = await checkedKey(trx, settings);
+        await writeEntries(file, entriesOf(trx, checked.fingerprint));
+        return checked;
+      });
     writeFileSync(keyFileBeside(file), `${keys.serverKey}\n`, { mode: 0o600, flush: true });
   });
 }

@@ -8,9 +8,11 @@ const COMMANDS: Record<string, () => Promise<{ default: Command }>> = {
   whatif: () => import("./whatif"),
   serve: () => import("./serve"),
   moderator: () => import("./moderator"),
+  member: () => import("./member"),
   verify: () => import("./verify"),
   backup: () => import("./backup"),
   restore: () => import("./restore"),
+  "rotate-key": () => import("./rotate-key"),
 };
 
 const program = new Command("kotsubu").description(manifest.description).version(manifest.version);

@@ -1,8 +1,7 @@
 import type { ModerationAction } from "@kotsubu/core/api/moderation";
-import { foldLoginId } from "@kotsubu/core/members/rules";
 import { Refusal } from "@kotsubu/core/refusal";
 import type { Insertable } from "kysely";
-import { validate as isUuid } from "uuid";
+import { memberNamed } from "../auth/members";
 import type { Context } from "../context";
 import { changeCommunity, type Work } from "./news";
 import { lockPost, updatePost } from "./post-state";
@@ -85,14 +84,10 @@ export function grantRole(
 ): Promise<{ userId: string; displayName: string }> {
   return changeCommunity(context, async (work) => {
     const { trx, news } = work;
-    const byLoginId = trx
-      .selectFrom("credentials")
-      .select("userId")
-      .where("loginId", "=", foldLoginId(member));
     const changed = await trx
       .updateTable("users")
       .set({ role })
-      .where("id", "=", isUuid(member) ? member : byLoginId)
+      .where("id", "=", await memberNamed(trx, member))
       .where("deletedAt", "is", null)
       .returning(["id as userId", "displayName"])
       .executeTakeFirstOrThrow(() => new Refusal("unknown_member"));

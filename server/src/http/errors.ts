@@ -20,6 +20,7 @@ function refusalFor(error: FastifyError): Refusal {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, values, body } = refusalFor(error);
+  request.refusalCode = body.code;
   const { method, routeOptions, member } = request;
   if (status >= 500)
     request.log.error({ method, route: routeOptions.url, userId: member?.id, err: error }, "Request failed");

@@ -32,6 +32,8 @@ describe.each(releases)("what release %s stored", (release) => {
     await restore(readSettings(storage), `${file}.backup`, `${file}.backup.key`);
     const server = await serverForTest(storage);
     const me = server.as((await server.visitor.post("/auth/sign-in", { loginId, password: PASSWORD })).token);
+    // That sign-in has just added a notice, which the release did not store.
+    await server.context.db.deleteFrom("inbox").where("notice", "@>", { kind: "new_sign_in" }).execute();
     for (const [path, reply] of Object.entries(replies))
       expect(await me.get(path), path).toMatchObject(reply);
     const headers = { authorization: `Bearer ${OPERATOR_TOKEN}` };

@@ -5,13 +5,14 @@ import type { Selectable } from "kysely";
 import type { Db } from "../../db/database";
 import type { Context } from "../../context";
 import { seal, unseal } from "../../keys/seal";
+import { SEALED } from "../../keys/sealed";
 import type { AccountTables } from "../tables";
 
 export type ApplicationRow = Selectable<AccountTables["applications"]>;
 
 export const AWAITING_DECISION: Application["status"][] = ["submitted", "under_review"];
-const ANSWERS_KEY = "application-answers";
-const PHOTO_KEY = "id-photo";
+const ANSWERS_KEY = SEALED.answers.purpose;
+const PHOTO_KEY = SEALED.photo.purpose;
 
 export function applicationOf({
   id,

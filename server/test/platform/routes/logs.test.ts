@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { withExistingDatabase } from "../../../src/db/existing";
 import { readSettings } from "../../../src/settings";
-import { ANSWERS, PASSWORD } from "../../support/accounts";
+import { ANSWERS, newcomer, PASSWORD } from "../../support/accounts";
 import { startServerProcess } from "../../support/program";
 import { appForTest, storageForTest } from "../support";
 import { prepareCase } from "./cases";
@@ -46,13 +46,26 @@ test("at its most talkative, the log is JSON with no secret or personal detail, 
   const member = await server.newMember();
   expect((await member.send("PATCH", "/me", { displayName: "Hanako Mihon" })).status).toBe(500);
   expect((await member.send("PATCH", "/me", { bio: "Lives in Kyoto" })).status).toBe(500);
+  const { loginId, userId } = await newcomer(server);
+  for (const password of [PASSWORD, ...Array(11).fill("a wrong guess")])
+    await server.visitor.send("POST", "/auth/sign-in", { loginId, password });
   server.child.kill();
   await server.ended;
 
-  const messages = server.output
+  const lines = server.output
     .trim()
     .split("\n")
-    .map((line) => JSON.parse(line).msg);
-  expect(messages).toEqual(expect.arrayContaining(["Access refused", "Sensitive request", "Request failed"]));
+    .map((line) => JSON.parse(line));
+  const theirs = lines.filter((line) => line.userId === userId);
+  expect(theirs.map(({ route, outcome }) => `${route} ${outcome}`)).toEqual([
+    "/auth/sign-up ok",
+    "/auth/sign-in ok",
+    ...Array(10).fill("/auth/sign-in wrong_credentials"),
+    "/auth/sign-in too_many_guesses",
+  ]);
+  expect(theirs[0].network).toMatch(/^[0-9a-f]{32}$/);
+  expect(lines.map(({ msg }) => msg)).toEqual(
+    expect.arrayContaining(["Access refused", "Sensitive request", "Request failed"]),
+  );
   expect(secrets.filter((secret) => server.output.includes(secret))).toEqual([]);
 });

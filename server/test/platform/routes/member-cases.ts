@@ -9,6 +9,7 @@ import {
   PASSWORD,
 } from "../../support/accounts";
 import { drawnId } from "../../support/id-photo";
+import { codeFrom, turnOnTwoStep } from "../../support/two-step";
 import type { Cases } from "./scene";
 
 const byNewcomer =
@@ -42,6 +43,8 @@ async function aPhoto({ server }) {
   return { by: await newcomer(server), body };
 }
 
+const aboutNewcomer = async ({ server }) => ({ body: { member: (await newcomer(server)).loginId } });
+
 export const MEMBER_CASES: Cases = {
   "POST /auth/sign-up": [
     "anyone",
@@ -56,6 +59,43 @@ export const MEMBER_CASES: Cases = {
   "POST /auth/password": [
     "member",
     byNewcomer({ currentPassword: PASSWORD, newPassword: "another quiet jar" }),
+  ],
+  "POST /auth/two-step/key": ["member", byNewcomer({ password: PASSWORD })],
+  "POST /auth/two-step/on": [
+    "member",
+    async ({ server }) => {
+      const by = await newcomer(server);
+      const { key } = await by.post("/auth/two-step/key", { password: PASSWORD });
+      return { by, body: { password: PASSWORD, oneTimeCode: codeFrom(key) } };
+    },
+  ],
+  "POST /auth/two-step/off": [
+    "member",
+    async ({ server }) => {
+      const by = await turnOnTwoStep(await newcomer(server));
+      return { by, body: { password: PASSWORD, oneTimeCode: by.recoveryCodes[0] } };
+    },
+  ],
+  "GET /auth/sessions": ["member"],
+  "DELETE /auth/sessions/:id": [
+    "member own",
+    async ({ owner }) => ({ params: { id: (await owner.get("/auth/sessions")).items[0].id } }),
+  ],
+  "POST /auth/password-reset": [
+    "anyone",
+    async (scene) => {
+      const { resetCode } = await scene.server.operator.post(
+        "/operator/access/reset-code",
+        (await aboutNewcomer(scene)).body,
+      );
+      return { body: { resetCode, newPassword: "another quiet jar" } };
+    },
+  ],
+  "POST /operator/access/reset-code": ["operator", aboutNewcomer],
+  "POST /operator/access/sign-out": ["operator", aboutNewcomer],
+  "POST /operator/access/remove-two-step": [
+    "operator",
+    async ({ server }) => ({ body: { member: (await turnOnTwoStep(await newcomer(server))).loginId } }),
   ],
   "GET /me": ["member", aDraft],
   "PATCH /me": ["member", () => ({ body: { displayName: "Aki", bio: "Saving a little" } })],

@@ -1,0 +1,3 @@
+export function LockRow(): null {
+  return null;
+}
