@@ -7,17 +7,20 @@ import { runPrepared } from "../db/prepared";
 import { loadBooks, type LoadedBook } from "../ledger/load";
 import { saveBooks } from "../ledger/save";
 
-// Small enough that requests get their turn between batches.
-const BATCH_ACCOUNTS = 250;
+// Batches are small enough that requests get their turn. On the embedded database each query waits for a whole batch.
+const ON_POSTGRES = { batchAccounts: 250, workerCount: 4 };
+const ON_EMBEDDED = { batchAccounts: 40, workerCount: 1 };
 // After long downtime each account has many days to write, so a batch ends early.
 const BATCH_SNAPSHOTS = 5_000;
-const POSTGRES_WORKERS = 4;
 const OTHER_SERVER_WAIT_MS = 20;
 const FAULTY_RETRY_MS = HOUR_MS;
 
 const DUE_SQL = "select id from accounts where due_at <= $1 order by due_at, id";
-const CLAIM_SQL = `${DUE_SQL} limit ${BATCH_ACCOUNTS} for update skip locked`;
 const CLAIM_ONE_SQL = "select id from accounts where due_at <= $1 and id = $2 for update skip locked";
+
+function paceOf({ settings }: Context): typeof ON_POSTGRES {
+  return settings.DATABASE_URL ? ON_POSTGRES : ON_EMBEDDED;
+}
 
 /** Gives the members whose accounts it has saved. */
 async function visit(context: Context, trx: Db, ids: number[], now: Instant): Promise<string[]> {
@@ -52,11 +55,12 @@ function isOwnFault(error: unknown): boolean {
 /** Gives the number of accounts claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
 async function runBatch(context: Context, now: Instant, onlyId?: number): Promise<number> {
   const { db, events, log } = context;
+  const claimSql = `${DUE_SQL} limit ${paceOf(context).batchAccounts} for update skip locked`;
   let ids: number[] = [];
   try {
     const userIds = await db.transaction().execute(async (trx) => {
       const claimed = await (onlyId === undefined
-        ? runPrepared<{ id: number }>(trx, CLAIM_SQL, [now])
+        ? runPrepared<{ id: number }>(trx, claimSql, [now])
         : runPrepared<{ id: number }>(trx, CLAIM_ONE_SQL, [now, onlyId]));
       ids = claimed.map(({ id }) => id);
       return visit(context, trx, ids, now);
@@ -83,7 +87,7 @@ async function runBatch(context: Context, now: Instant, onlyId?: number): Promis
 
 /** Returns once no account is due, whichever servers did the work, or as soon as `signal` asks. */
 export async function runDueAccounts(context: Context, now: Instant, signal?: AbortSignal): Promise<void> {
-  const workerCount = context.settings.DATABASE_URL ? POSTGRES_WORKERS : 1;
+  const { workerCount } = paceOf(context);
   async function work(): Promise<void> {
     while (!signal?.aborted && (await runBatch(context, now)) > 0);
   }

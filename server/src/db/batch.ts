@@ -35,5 +35,5 @@ export function arrayParameter(position: number, type: string): string {
  * without control characters, so members' own words must come here only inside JSON, where those are already escaped.
  */
 export function arrayLiteral(values: unknown[]): string {
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
+  return values.length === 0 ? "{}" : `{${JSON.stringify(values).slice(1, -1)}}`;
 }

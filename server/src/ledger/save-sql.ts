@@ -31,15 +31,18 @@ function writeSql(write: Write, firstParameter: number): string {
   if (write.kind === "insert")
     return `insert into ${table} (${columns.map(({ column }) => column).join()}) ${rows}`;
 
-  const changes = fields.flatMap(({ column, isKey }, index) =>
-    isKey ? [] : `${column} = case when u.changed & ${2 ** index} = 0 then t.${column} else u.${column} end`,
-  );
-  const keys = fields.filter(({ isKey }) => isKey).map(({ column }) => `t.${column} = u.${column}`);
-  // `any` cannot be hashed, so rows are found by index and locked in the order given, however small the table was when planned.
-  const found = `t.${owner.column} = any(array[u.${owner.column}])`;
-  return write.layout === ACCOUNTS
-    ? `update ${table} t set ${[NEXT_VERSION, ...changes].join()} from (${rows}) u where ${found}`
-    : `update ${table} t set ${changes.join()} from (${rows}) u where ${[found, ...keys].join(" and ")}`;
+  // Both forms mean `=`, but cannot be hashed. A table that was small when planned would otherwise be read whole each time.
+  const found = [`t.${owner.column} = any(array[u.${owner.column}])`];
+  const changes: string[] = [];
+  fields.forEach(({ column, isKey }, index) => {
+    if (write.layout === ACCOUNTS && column === "version") changes.push(NEXT_VERSION);
+    else if (isKey) found.push(`t.${column} between u.${column} and u.${column}`);
+    else
+      changes.push(
+        `${column} = case when u.changed & ${2 ** index} = 0 then t.${column} else u.${column} end`,
+      );
+  });
+  return `update ${table} t set ${changes.join()} from (${rows}) u where ${found.join(" and ")}`;
 }
 
 const statements = new Map<string, string>();

@@ -12,15 +12,13 @@ const ADDED_PARTS = Object.keys(ADDED) as (keyof typeof ADDED)[];
 /** Gathers rows column by column, as the statement takes them. Only values that are news are kept. */
 class Rows implements Write {
   private readonly owners: (number | string)[] = [];
-  private readonly columns: unknown[][];
+  private readonly columns: (unknown[] | undefined)[] = [];
   private readonly changes: number[] = [];
 
   constructor(
     readonly layout: Layout,
     readonly kind: Write["kind"],
-  ) {
-    this.columns = layout.fields.map(() => []);
-  }
+  ) {}
 
   /** A row that was read gives its cells as they were, and is left out if they still are. */
   add(owner: number | string, record: unknown, before?: Cells): void {
@@ -35,7 +33,7 @@ class Rows implements Write {
     for (let at = 0; at < cells.length; at++) {
       const [cell, { isKey, isJson }] = [cells[at], fields[at]!];
       if (cell == null || !(isKey || changed & (1 << at))) continue;
-      this.columns[at]![row] = isJson ? JSON.stringify(cell) : cell;
+      (this.columns[at] ??= [])[row] = isJson ? JSON.stringify(cell) : cell;
     }
   }
 
@@ -43,8 +41,11 @@ class Rows implements Write {
     return this.owners.length === 0;
   }
 
-  get arrays(): unknown[][] {
-    return [this.owners, ...this.columns, ...(this.kind === "update" ? [this.changes] : [])];
+  addParametersTo(parameters: string[]): void {
+    parameters.push(arrayLiteral(this.owners));
+    for (let at = 0; at < this.layout.fields.length; at++)
+      parameters.push(arrayLiteral(this.columns[at] ?? []));
+    if (this.kind === "update") parameters.push(arrayLiteral(this.changes));
   }
 }
 
@@ -82,5 +83,7 @@ export function saveBooks(db: Db, books: readonly LoadedBook[]): Promise<unknown
   }
 
   const writes = gathered.filter(({ isEmpty }) => !isEmpty);
-  return runPrepared(db, statementFor(writes), writes.flatMap(({ arrays }) => arrays).map(arrayLiteral));
+  const parameters: string[] = [];
+  for (const rows of writes) rows.addParametersTo(parameters);
+  return runPrepared(db, statementFor(writes), parameters);
 }
