@@ -16,8 +16,7 @@ const COUNTS_SQL = `
   select 'plans' as counted, fund_code as code, count(*) from plans where status = 'active' group by 2
   union all
   select 'bought', code, count(distinct account_id) from orders
-  where plan_id is null and side = 'buy' and created_at >= $1
-    and origin = 'order' and state in ('open', 'executed') group by 2
+  where origin = 'order' and side = 'buy' and created_at >= $1 and state in ('open', 'executed') group by 2
   union all
   select 'starred', code, count(*) from favourites group by 2`;
 

@@ -14,6 +14,7 @@ import type { FastifyInstance } from "fastify";
 import { route } from "../http/route";
 import { instrumentOf, type Catalogue, type Entry } from "./catalogue";
 import { fullChart } from "./charts";
+import { Popularity } from "./popularity";
 import { InstrumentSearch } from "./search";
 
 const COMING_CLOSED_DAYS_SHOWN = 6;
@@ -44,7 +45,10 @@ function fundTermsOf({ terms, record }: Entry, comingClosedDays: Day[]): Omit<Fu
 
 export function instrumentRoutes(app: FastifyInstance, catalogue: Catalogue): void {
   const { db, clock, market } = app.context;
-  const search = new InstrumentSearch(app.context, catalogue);
+  const popularity = new Popularity(app.context);
+  const search = new InstrumentSearch(app.context, catalogue, popularity);
+  // The first count of a large brokerage is made now, so that no member waits for it.
+  app.addHook("onReady", async () => void (await popularity.counts()));
 
   route(app, listInstruments, ({ query }) => search.find(query));
   route(app, getPrices, ({ params, query }) => fullChart(app.context, params.code, query.range));

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { readCursor } from "../http/paging";
 import { instrumentOf, type Catalogue, type Entry } from "./catalogue";
-import { Popularity, type Counts } from "./popularity";
+import type { Counts, Popularity } from "./popularity";
 import type { InstrumentRow } from "./tables";
 
 /** Lower comes first. Null takes an instrument out of a ranking. */
@@ -60,14 +60,12 @@ const OffsetSchema = z
 /** Searches, filters and ranks the catalogue in memory. */
 export class InstrumentSearch {
   private readonly keys = new WeakMap<InstrumentRow, string>();
-  private readonly popularity: Popularity;
 
   constructor(
     private readonly context: Context,
     private readonly catalogue: Catalogue,
-  ) {
-    this.popularity = new Popularity(context);
-  }
+    private readonly popularity: Popularity,
+  ) {}
 
   async find(query: InstrumentQuery): Promise<Reply<typeof listInstruments>> {
     const { sort, limit } = query;

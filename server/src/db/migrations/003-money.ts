@@ -99,6 +99,8 @@ create table orders (
   primary key (account_id, id)
 );
 create index orders_active on orders (account_id) where active;
+-- Rankings count recent one-off buys, which are few among the runs of plans.
+create index orders_bought on orders (created_at) where origin = 'order' and side = 'buy';
 
 create table plans (
   account_id bigint not null,
