@@ -28,7 +28,8 @@ async function withSecrets() {
     whileServing(environment, async ({ url, operator, visitor }) => {
       expect((await operator.get(`/operator/applications/${id}`)).fields.address).toBe(ANSWERS.address);
       const headers = { authorization: `Bearer ${OPERATOR_TOKEN}` };
-      expect((await fetch(`${url}/operator/applications/${id}/photo`, { headers })).status).toBe(200);
+      const photo = await fetch(`${url}/operator/applications/${id}/photo`, { headers });
+      expect(photo.headers.get("content-disposition")).toBe('attachment; filename="id.jpg"');
       await visitor.post("/auth/sign-in", { loginId, password: PASSWORD, oneTimeCode: codeFrom(key, 1) });
     });
   const keyFile = join(storage.DATA_DIR, "server.key");

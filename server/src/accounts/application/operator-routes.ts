@@ -49,7 +49,7 @@ export function applicationOperatorRoutes(app: FastifyInstance): void {
     const jpeg = await readPhoto(db, keys, id);
     if (!jpeg) throw new Refusal("not_found");
     request.log.info({ applicationId: id }, "The operator viewed an ID photo");
-    reply.type("image/jpeg");
+    reply.type("image/jpeg").header("content-disposition", 'attachment; filename="id.jpg"');
     return jpeg;
   });
 
