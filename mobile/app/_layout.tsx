@@ -1,10 +1,10 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { DeliverAlerts } from "@/lib/alerts/DeliverAlerts";
 import { queryClient } from "@/lib/api/cache";
 import { keepCacheSaved, restoreCache } from "@/lib/api/savedCache";
+import { GestureRoot } from "@/lib/components/GestureRoot";
 import { ToastHost } from "@/lib/components/Toast";
 import { useDocumentLanguage } from "@/lib/i18n/useDocumentLanguage";
 import { KeepPricesLive } from "@/lib/instrument/livePrices";
@@ -22,7 +22,7 @@ export default function RootLayout(): ReactNode {
   useDocumentLanguage();
   useEffect(() => keepCacheSaved(), []);
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <QueryClientProvider client={queryClient}>
         <Themed>
           <Stack screenOptions={{ headerShown: false, animationDuration: durationMs.push }} />
@@ -34,6 +34,6 @@ export default function RootLayout(): ReactNode {
           <AppLock />
         </Themed>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactNode, useMemo } from "react";
-import { View, type ViewProps } from "react-native";
-import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import type { ViewProps } from "react-native";
 import { haptics } from "@/lib/theme/haptics";
+import type { DragSurfaceProps } from "./drag";
+import { DragSurface } from "./DragSurface";
 import { nearestIndex } from "./geometry";
 
 interface ScrubberProps extends Pick<ViewProps, "children" | "style"> {
@@ -16,35 +17,23 @@ const MIN_TICK_GAP_MS = 55;
 // A page key, or a screen reader's swipe, crosses any history in this many steps.
 const STRIDES = 24;
 
-function panAlong(xs: readonly number[], onScrub: ScrubberProps["onScrub"]): PanGesture {
+function followAlong(xs: readonly number[], onScrub: ScrubberProps["onScrub"]): DragSurfaceProps["onDragTo"] {
   let touched: number | null = null;
   let tickedAt = 0;
-
-  function follow({ x }: { x: number }): void {
-    const index = nearestIndex(xs, x);
-    if (index === touched) return;
+  return (x) => {
+    const index = x === null ? null : nearestIndex(xs, x);
+    if (index !== null && index === touched) return;
     touched = index;
     onScrub(index);
-    if (Date.now() - tickedAt < MIN_TICK_GAP_MS) return;
+    if (index === null || Date.now() - tickedAt < MIN_TICK_GAP_MS) return;
     tickedAt = Date.now();
     haptics.tick();
-  }
-
-  return Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-6, 6])
-    .failOffsetY([-10, 10])
-    .onBegin(follow)
-    .onUpdate(follow)
-    .onFinalize(() => {
-      touched = null;
-      onScrub(null);
-    });
+  };
 }
 
-/** Picks a point of the chart by finger, keyboard or screen reader. A vertical drag is left to the page. */
+/** Picks a point of the chart by finger, keyboard or screen reader. */
 export function Scrubber({ xs, index, onScrub, label, valueText, ...view }: ScrubberProps): ReactNode {
-  const pan = useMemo(() => panAlong(xs, onScrub), [xs, onScrub]);
+  const follow = useMemo(() => followAlong(xs, onScrub), [xs, onScrub]);
   const lastIndex = xs.length - 1;
   const stride = Math.ceil(xs.length / STRIDES);
   const move = (steps: number): void =>
@@ -66,25 +55,24 @@ export function Scrubber({ xs, index, onScrub, label, valueText, ...view }: Scru
   }
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View
-        {...view}
-        // React Native's types leave out the web's key events.
-        {...{ onKeyDown }}
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={lastIndex}
-        aria-valuenow={index ?? lastIndex}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          move(nativeEvent.actionName === "increment" ? stride : -stride)
-        }
-        onBlur={() => onScrub(null)}
-      />
-    </GestureDetector>
+    <DragSurface
+      {...view}
+      onDragTo={follow}
+      // React Native's types leave out the web's key events.
+      {...{ onKeyDown }}
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={lastIndex}
+      aria-valuenow={index ?? lastIndex}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        move(nativeEvent.actionName === "increment" ? stride : -stride)
+      }
+      onBlur={() => onScrub(null)}
+    />
   );
 }
