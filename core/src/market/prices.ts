@@ -16,8 +16,8 @@ export function closeKnownAt(assetClass: AssetClass, day: Day): Instant {
   return assetClass === "fund" ? navKnownAt(day) : marketClosesAt(day);
 }
 
-/** The position of the last day that is not after `day`, or -1. */
-export function indexOnOrBefore(days: readonly Day[], day: Day): number {
+/** The position of the last day that is not after `day`, or -1. It searches instants alike. */
+export function indexOnOrBefore<When extends Day | Instant>(days: readonly When[], day: When): number {
   let low = 0;
   let high = days.length;
   while (low < high) {

@@ -1,3 +1,4 @@
+import type { Side } from "@kotsubu/core/api/money";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -22,13 +23,24 @@ function Swatch({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function LineSwatch({ color, pattern = "solid" }: ChartLine): ReactNode {
+export const LineSwatch = memo(function LineSwatch({ color, pattern = "solid" }: ChartLine): ReactNode {
   return (
     <Swatch>
       <Path d={STROKE} stroke={color} strokeWidth={2.25} strokeDasharray={DASHES[pattern]} />
     </Swatch>
   );
-}
+});
+
+const MarkSwatch = memo(function MarkSwatch({ side, banded }: { side: Side; banded: boolean }): ReactNode {
+  return (
+    <Swatch>
+      <Path
+        d={banded ? STROKE : pointerPath(11, side === "buy" ? 0 : 14, side)}
+        {...marksPaint(side, banded, usePalette())}
+      />
+    </Swatch>
+  );
+});
 
 /** Names the lines and marks that need a name. */
 export const Legend = memo(function Legend({
@@ -46,16 +58,7 @@ export const Legend = memo(function Legend({
     if (line.label) entries.push([line.label, <LineSwatch key={line.label} {...line} />]);
   for (const side of ["buy", "sell"] as const) {
     if (!marks?.[side].length) continue;
-    const banded = isBanded(marks[side]);
-    entries.push([
-      t(`marks.${side}`),
-      <Swatch key={side}>
-        <Path
-          d={banded ? STROKE : pointerPath(11, side === "buy" ? 0 : 14, side)}
-          {...marksPaint(side, banded, palette)}
-        />
-      </Swatch>,
-    ]);
+    entries.push([t(`marks.${side}`), <MarkSwatch key={side} side={side} banded={isBanded(marks[side])} />]);
   }
   if (level) {
     const beyond = t(layout.yOf(level.value) < 0 ? "aboveChart" : "belowChart", { label: level.label });

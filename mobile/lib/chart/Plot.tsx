@@ -95,13 +95,13 @@ export const Plot = memo(function Plot({ drawing, layout, width, height }: PlotP
           ) : null,
         )}
       </Svg>
-      {notes.map((note) => {
+      {notes.map((note, order) => {
         const nearby = marks?.[note.side === "above" ? "sell" : "buy"] ?? [];
         const crowded = note.ringed || (nearby.length > 0 && !isBanded(nearby));
         const gap = NOTE_GAP + (crowded ? POINTER_ROOM : 0);
         const y = yAt(note.index);
         const place = note.side === "above" ? { bottom: height - y + gap } : { top: y + gap };
-        return <Note key={note.text} note={note} share={xs[note.index]! / width} place={place} />;
+        return <Note key={order} note={note} share={xs[note.index]! / width} place={place} />;
       })}
     </View>
   );

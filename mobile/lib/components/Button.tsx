@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useOnline } from "@/lib/api/online";
 import { useCommonStrings } from "@/lib/i18n/strings";
@@ -28,7 +28,7 @@ export interface ButtonProps {
 
 const TONES = { primary: "onAction", outline: "main", quiet: "accent", danger: "danger" } as const;
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   kind = "primary",
@@ -95,7 +95,7 @@ export function Button({
       </Touch>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { gap: space.sm, maxWidth: "100%" },

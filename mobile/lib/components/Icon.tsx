@@ -1,8 +1,8 @@
-import Feather from "@expo/vector-icons/Feather";
-import { type ComponentProps, memo, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { type Tone, usePalette } from "@/lib/theme";
+import { Glyph, type GlyphProps } from "./Glyph";
 
-export type IconName = ComponentProps<typeof Feather>["name"];
+export type IconName = GlyphProps["name"];
 
 /** Always decoration: the control around it carries the label. */
 export const Icon = memo(function Icon({
@@ -14,13 +14,5 @@ export const Icon = memo(function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  return (
-    <Feather
-      aria-hidden
-      name={name}
-      size={size}
-      color={usePalette()[tone]}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
-  );
+  return <Glyph name={name} size={size} color={usePalette()[tone]} />;
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, type ViewStyle } from "react-native";
-import { PRESSED, type PressSurfaceProps } from "./pressed";
+import { PRESSED, type PressSurfaceProps, SHOWN_AT_ONCE } from "./pressed";
 
 /** On the web `Animated` renders at every frame, just when the tap's own work is waiting. A transition does not. */
 export function PressSurface({ dims, style, ...rest }: PressSurfaceProps): ReactNode {
   return (
     <Pressable
+      {...SHOWN_AT_ONCE}
       {...rest}
       style={({ pressed }) => [
         style,

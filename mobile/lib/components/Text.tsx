@@ -1,11 +1,7 @@
-import { Children, memo, type ReactNode } from "react";
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  StyleSheet,
-  type TextStyle,
-} from "react-native";
+import { memo, type ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { FONTS, type Tone, TYPE, typeStyle, usePalette, type Variant, type Weight } from "@/lib/theme";
+import { declared } from "@/lib/theme/declared";
 
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
@@ -22,13 +18,10 @@ export interface TextProps extends NativeTextProps {
 
 const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
 
-// On the web a declared style is a cached class, while an inline one is worked out again for every piece of text.
-const declaredStyles = new Map<string, TextStyle>();
-
-function declared(key: string, build: () => TextStyle): TextStyle {
-  const style = declaredStyles.get(key) ?? StyleSheet.create({ text: build() }).text;
-  declaredStyles.set(key, style);
-  return style;
+function hasJapanese(children: ReactNode): boolean {
+  return Array.isArray(children)
+    ? children.some(hasJapanese)
+    : typeof children === "string" && JAPANESE.test(children);
 }
 
 export const Text = memo(function Text({
@@ -43,15 +36,13 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps): ReactNode {
   const color = usePalette()[tone];
-  const japanese = Children.toArray(rest.children).some(
-    (child) => typeof child === "string" && JAPANESE.test(child),
-  );
+  const japanese = hasJapanese(rest.children);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       {...rest}
       style={[
-        declared([variant, japanese, maxScale, color, align, weight].join(), () => ({
+        declared(`${variant} ${japanese} ${maxScale} ${color} ${align} ${weight}`, () => ({
           ...typeStyle(variant, japanese, maxScale),
           fontWeight: weight ?? TYPE[variant].weight,
           color,

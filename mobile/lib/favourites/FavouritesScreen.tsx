@@ -27,9 +27,18 @@ const codesOf = (favourites: Favourite[]): string => favourites.map(({ code }) =
 
 export function FavouritesScreen(): ReactNode {
   const title = useFavouriteStrings()("title");
+  const words = useInstrumentStrings();
   return (
     <Gate need="member" screen={{ title }}>
-      <AllCharts />
+      <Screen
+        title={title}
+        scroll={false}
+        headerRight={
+          <IconButton icon="bell" label={words("alerts")} onPress={() => router.push("/alerts")} />
+        }
+      >
+        <AllCharts />
+      </Screen>
     </Gate>
   );
 }
@@ -47,8 +56,6 @@ async function prefetchRanges(): Promise<void> {
 }
 
 function AllCharts(): ReactNode {
-  const t = useFavouriteStrings();
-  const words = useInstrumentStrings();
   const [range, setRange] = useState<ChartRange>("1M");
   const query = useApi(listFavourites, { query: { range } }, { keepPrevious: true });
   // While another range loads, the cards still show the last one.
@@ -70,11 +77,7 @@ function AllCharts(): ReactNode {
   }, [hasItems]);
 
   return (
-    <Screen
-      title={t("title")}
-      scroll={false}
-      headerRight={<IconButton icon="bell" label={words("alerts")} onPress={() => router.push("/alerts")} />}
-    >
+    <>
       <WatchPrices of={listed} />
       <View style={styles.top}>
         {(hasItems || query.isError) && (
@@ -95,7 +98,7 @@ function AllCharts(): ReactNode {
           </ScrollView>
         )}
       </View>
-    </Screen>
+    </>
   );
 }
 

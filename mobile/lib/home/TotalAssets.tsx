@@ -1,7 +1,7 @@
 import { type AssetPoint, type Assets, getAssetHistory } from "@kotsubu/core/api/assets";
 import type { ProgressPoint } from "@kotsubu/core/api/plans";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useState } from "react";
+import { memo, type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { prefetch, useApi } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
@@ -34,7 +34,8 @@ export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): React
   const dates = useDates();
   const { today } = useService();
   const [range, setRange] = useState<(typeof DAILY_RANGES)[number]>("1Y");
-  const history = useApi(getAssetHistory, { query: { range } }, { select: progressOf, keepPrevious: true });
+  const history = useApi(getAssetHistory, { query: { range } }, { keepPrevious: true });
+  const points = useMemo(() => history.data && progressOf(history.data), [history.data]);
   const drawn = history.data !== undefined && query.data !== undefined && !isEmptyAccount(query.data);
 
   useEffect(() => {
@@ -47,7 +48,7 @@ export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): React
     return (
       <Bleed>
         <SavingsChart
-          points={history.data}
+          points={points}
           label={t("total")}
           beside={<AmountsSwitch />}
           resting={{
@@ -87,7 +88,7 @@ function NothingYet(): ReactNode {
   );
 }
 
-function AmountsSwitch(): ReactNode {
+const AmountsSwitch = memo(function AmountsSwitch(): ReactNode {
   const t = useHomeStrings();
   const { amountsHidden } = usePreferences();
   return (
@@ -99,4 +100,4 @@ function AmountsSwitch(): ReactNode {
       onPress={() => setPreferences({ amountsHidden: !amountsHidden })}
     />
   );
-}
+});

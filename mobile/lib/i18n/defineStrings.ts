@@ -30,14 +30,18 @@ export function defineStrings<English extends Record<string, string>>(words: {
   const ns = `bundle${bundleCount++}`;
 
   function translatorFor(lng: Language): Translate<Unsuffixed<keyof English>> {
-    i18n.addResourceBundle(lng, ns, words[lng]);
-    return (key, values) =>
-      i18n.t(key as string, {
-        lng,
-        ns,
-        replace: values ?? {},
-        count: typeof values?.count === "number" ? values.count : undefined,
-      });
+    // Nothing changes the words, so they need no copy.
+    i18n.addResourceBundle(lng, ns, words[lng], false, false, { skipCopy: true });
+    const phrases = new Map<string, string>();
+    return (key, values) => {
+      const count = typeof values?.count === "number" ? values.count : undefined;
+      // Finding a phrase takes far longer than filling it in, and a key press asks for several.
+      const form = `${String(key)} ${count}`;
+      let phrase = phrases.get(form);
+      if (phrase === undefined)
+        phrases.set(form, (phrase = i18n.t(key as string, { lng, ns, count, skipInterpolation: true })));
+      return values ? i18n.services.interpolator.interpolate(phrase, values, lng, {}) : phrase;
+    };
   }
 
   const translators = { en: translatorFor("en"), ja: translatorFor("ja") };

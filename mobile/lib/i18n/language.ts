@@ -1,9 +1,9 @@
-import { getLocales } from "expo-localization";
 import { usePreferences } from "@/lib/storage/preferences";
+import { DEVICE_LANGUAGE_CODE } from "./device";
 
 export type Language = "en" | "ja";
 
-const DEVICE_LANGUAGE: Language = getLocales()[0]?.languageCode === "ja" ? "ja" : "en";
+const DEVICE_LANGUAGE: Language = DEVICE_LANGUAGE_CODE === "ja" ? "ja" : "en";
 
 export function useLanguage(): Language {
   const { language } = usePreferences();

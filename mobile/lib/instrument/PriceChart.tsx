@@ -3,7 +3,7 @@ import type { Instrument, InstrumentDetail } from "@kotsubu/core/api/market";
 import { dayOf, MINUTE_MS } from "@kotsubu/core/calendar/day";
 import { movementBetween } from "@kotsubu/core/market/movement";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { useService } from "@/lib/api/useService";
 import { Chart } from "@/lib/chart/Chart";
 import { ChartHero } from "@/lib/chart/ChartHero";
@@ -43,10 +43,11 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
   const session = range === "1D";
   const history = useQuery({
     ...pricesQuery(code, range),
-    select: chartPointsOf,
     refetchInterval: session && detail?.marketOpen ? MINUTE_MS : false,
   });
-  const drawing = usePriceDrawing(code, range, history.data, price);
+  // As a `select`, each point would also be compared with the last range's.
+  const points = useMemo(() => history.data && chartPointsOf(history.data), [history.data]);
+  const drawing = usePriceDrawing(code, range, points, price);
   const restingCaption = usePriceCaption(price, session, detail);
 
   useEffect(() => {
@@ -55,6 +56,7 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
   }, [code, ranges]);
 
   const { lastPrice, updatedAt } = price;
+  const navFigures = useMemo(() => ({ nav: lastPrice ?? 0 }), [lastPrice]);
   if (lastPrice === null || updatedAt === null) return <Text tone="quiet">{t("noPrice")}</Text>;
 
   const opening = drawing?.opening ?? (session ? (price.prevClose ?? undefined) : undefined);
@@ -73,8 +75,8 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
     index === null ? lastPrice : drawing!.points[index]!.values[0]!;
 
   function momentAt(index: number): string {
-    const { points, marks } = drawing!;
-    const moment = (session ? dates.dayAndTime : dates.day)(points[index]!.at);
+    const { marks } = drawing!;
+    const moment = (session ? dates.dayAndTime : dates.day)(drawing!.points[index]!.at);
     const [bought, sold] = [marks?.buy.includes(index), marks?.sell.includes(index)];
     return bought || sold
       ? t(bought && sold ? "tradedOn" : bought ? "boughtOn" : "soldOn", { moment })
@@ -87,7 +89,7 @@ export function PriceChart({ instrument, detail }: PriceChartProps): ReactNode {
       <ChartHero
         public
         label={instrument.fund ? t("navLabel") : undefined}
-        beside={<Explain term="nav" figures={{ nav: priceAt(null) }} />}
+        beside={<Explain term="nav" figures={navFigures} />}
         amountYen={priceAt(index)}
         changeYen={movement?.change}
         changePct={movement?.changePct}

@@ -1,7 +1,7 @@
 import type { ChartRange } from "@kotsubu/core/api/common";
 import type { PriceNow, PricePoint } from "@kotsubu/core/api/market";
 import type { Side } from "@kotsubu/core/api/money";
-import { addDays, type Day, dayOf } from "@kotsubu/core/calendar/day";
+import { addDays, type Day, DAY_MS, dayOf, instantOf } from "@kotsubu/core/calendar/day";
 import { indexOnOrBefore } from "@kotsubu/core/market/prices";
 import { rangeStart } from "@kotsubu/core/calendar/range";
 import type { ChartPoint } from "@/lib/chart/geometry";
@@ -48,11 +48,12 @@ export function fillsRange(firstDay: Day, range: ChartRange, today: Day): boolea
 
 /** Puts each trade on its day's point. Trades outside the history are left off. */
 export function marksOf(points: readonly ChartPoint[], trades: readonly { date: Day; side: Side }[]): Marks {
-  const days = points.map(({ at }) => dayOf(at));
+  const instants = points.map(({ at }) => at);
+  const lastDay = points.length > 0 ? dayOf(instants.at(-1)!) : "";
   const indexesOf = (side: Side): number[] =>
     trades
-      .filter((trade) => trade.side === side && trade.date <= (days.at(-1) ?? ""))
-      .map(({ date }) => indexOnOrBefore(days, date))
+      .filter((trade) => trade.side === side && trade.date <= lastDay)
+      .map(({ date }) => indexOnOrBefore(instants, instantOf(date) + DAY_MS - 1))
       .filter((index) => index >= 0)
       .sort((first, second) => first - second);
   return { buy: indexesOf("buy"), sell: indexesOf("sell") };

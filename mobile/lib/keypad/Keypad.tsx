@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
 import { Pressable, type PressableProps, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/lib/components/Icon";
+import { SHOWN_AT_ONCE } from "@/lib/components/pressed";
 import { Text } from "@/lib/components/Text";
 import { radius, size, usePalette } from "@/lib/theme";
 import { haptics } from "@/lib/theme/haptics";
@@ -77,6 +78,7 @@ function Key(props: PressableProps): ReactNode {
   return (
     <Pressable
       role="button"
+      {...SHOWN_AT_ONCE}
       {...props}
       style={({ pressed }) => [styles.key, { height }, pressed && { backgroundColor: fill }]}
     />

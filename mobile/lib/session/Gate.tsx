@@ -23,15 +23,17 @@ interface GateProps {
 
 /** Shows its children to those who may use them, and to everyone else the way to get there. */
 export function Gate({ need, screen, children }: GateProps): ReactNode {
-  const { user, holder, trader } = useSession();
+  const session = useSession();
+  const { user, holder, trader } = session;
   if ({ member: user !== undefined, holder, trader }[need]) return children;
-  const invitation = <Invitation need={need} />;
+  const invitation = <Invitation need={need} session={session} />;
   return screen ? <Screen {...screen}>{invitation}</Screen> : invitation;
 }
 
-function Invitation({ need }: { need: Need }): ReactNode {
+// Reading the session for itself, it could learn of the member before the gate does, and invite them to sign up.
+function Invitation({ need, session }: { need: Need; session: ReturnType<typeof useSession> }): ReactNode {
   const t = useSessionStrings();
-  const { signedIn, user, link } = useSession();
+  const { signedIn, user, link } = session;
   const member = useApi(getMembership, {});
   const application = useCurrentApplication();
   if (signedIn && !user) return <Loaded query={member}>{() => null}</Loaded>;
