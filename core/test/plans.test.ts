@@ -153,6 +153,24 @@ describe("changing a plan", () => {
   });
 });
 
+test("a plan says that its figures leave out a distribution, once one has been paid", () => {
+  const actions = [{ kind: "distribution", day: "2027-01-20", yenPerBasis: 500 }];
+  const { book, market, plan, moveTo } = saver({ now: "2027-01-17 10:00", cashYen: 1_000, actions });
+  const made = plan();
+  moveTo("2027-01-20 20:59");
+  expect(viewPlan(book, market, made, "")).toMatchObject({
+    leavesOutDistributions: false,
+    units: 200,
+    heldUnits: 200,
+  });
+  moveTo("2027-01-20 21:00");
+  expect(viewPlan(book, market, made, "")).toMatchObject({
+    leavesOutDistributions: true,
+    units: 300,
+    heldUnits: 310,
+  });
+});
+
 test("a daily plan tells only of its first purchase, and a weekly one of each", () => {
   const noticeCounts = [{ frequency: "daily" }, { frequency: "weekly", dayOfWeek: 2 }].map((schedule) => {
     const { plan, moveTo, noticeKinds } = rich("2027-01-17 10:00");

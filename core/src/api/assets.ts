@@ -67,7 +67,17 @@ export const getAssets = endpoint({
   response: AssetsSchema,
 });
 
-const AssetPointSchema = z.object({ date: DaySchema, totalYen: z.int(), paidInYen: z.int() });
+const AssetPointSchema = z.object({
+  date: DaySchema,
+  totalYen: z.int(),
+  paidInYen: z.int(),
+  peakPaidInYen: z
+    .int()
+    .optional()
+    .describe(
+      "The most paid in at once so far, where a withdrawal has left less. A gain's percentage is over it",
+    ),
+});
 export type AssetPoint = z.infer<typeof AssetPointSchema>;
 
 export const getAssetHistory = endpoint({

@@ -59,6 +59,7 @@ const YenSchema = z.int().min(0).max(10_000_000_000);
 const PracticeHoldingSchema = z.object({
   code: CodeSchema,
   name: z.string().trim().min(1).max(100),
+  nameEn: z.string().trim().min(1).max(100).optional(),
   class: AssetClassSchema.exclude(["jp_stock", "fund"]),
   quantity: z.number().positive().max(1e12),
   costYen: YenSchema,

@@ -77,6 +77,9 @@ export const PlanSchema = z.object({
   runCount: z.int(),
   units: z.int().describe("All that the plan has bought, whatever was sold since"),
   heldUnits: z.int().describe("All that the account holds of this fund"),
+  leavesOutDistributions: z
+    .boolean()
+    .describe("The fund has paid one since the start, which the value and gain do not count"),
   valueYen: z.int(),
   gainYen: z.int(),
   gainPct: z.number(),

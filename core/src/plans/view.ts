@@ -3,11 +3,17 @@ import { listingOf, type Book, type Market } from "../book/book";
 import { nextRunOf } from "../book/plans";
 import type { PlanRecord } from "../book/records";
 import { marketValueYen } from "../book/valuation";
-import { isoOf } from "../calendar/day";
+import { isoOf, type Day, type Instant } from "../calendar/day";
+import { navKnownAt } from "../calendar/hours";
+import type { Listing } from "../market/listing";
 import { gainPercent, sumOf } from "../money/exact";
 import { averageCost } from "../money/value";
 import { taxAccountOf } from "../nisa/frames";
 import { goalReachedOn } from "./schedule";
+
+function hasDistributedSince({ actions }: Listing, start: Day, now: Instant): boolean {
+  return actions.some(({ kind, day }) => kind === "distribution" && day > start && navKnownAt(day) <= now);
+}
 
 export function viewPlan(book: Book, market: Market, plan: PlanRecord, userId: string): Plan {
   const listing = listingOf(market, plan.fundCode);
@@ -42,6 +48,7 @@ export function viewPlan(book: Book, market: Market, plan: PlanRecord, userId: s
     runCount: plan.runCount,
     units,
     heldUnits: sumOf(book.holdings, (holding) => (holding.code === plan.fundCode ? holding.units : 0)),
+    leavesOutDistributions: units > 0 && hasDistributedSince(listing, plan.startDate, book.account.through),
     valueYen,
     gainYen: valueYen - totalInvestedYen,
     gainPct: gainPercent(valueYen - totalInvestedYen, totalInvestedYen),

@@ -74,6 +74,11 @@ function Overview({ assets }: { assets: Assets }): ReactNode {
             <Explain term="unrealisedGain" figures={gain} />
           </View>
         )}
+        {assets.holdings.some(({ viewOnly }) => viewOnly) && (
+          <Text variant="caption" tone="quiet">
+            {t("outsideNote")}
+          </Text>
+        )}
       </View>
       <CashBalances assets={assets} />
       <OpenOrders />

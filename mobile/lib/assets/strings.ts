@@ -21,6 +21,8 @@ export const useAssetStrings = defineStrings({
     grams: "{{number}} g",
     faceValue: "Face value {{number}}",
     valuedAt: "View only · valued {{time}}",
+    outsideNote:
+      "This gain is since you bought. Home counts linked holdings only from the day you linked them.",
     openOrders: "Orders in progress",
     buyingPower: "Buying power",
     held: "Set aside for orders",
@@ -55,6 +57,7 @@ export const useAssetStrings = defineStrings({
     grams: "{{number}}g",
     faceValue: "額面 {{number}}",
     valuedAt: "参照のみ・{{time}}時点",
+    outsideNote: "買ったときからの損益です。ホームでは、連携した資産を連携した日から数えます。",
     openOrders: "注文中",
     buyingPower: "買付余力",
     held: "注文中のお金",

@@ -1,3 +1,4 @@
+import type { AssetPoint } from "@kotsubu/core/api/assets";
 import type { ChartRange } from "@kotsubu/core/api/common";
 import type { ProgressPoint } from "@kotsubu/core/api/plans";
 import { type Day, instantOf } from "@kotsubu/core/calendar/day";
@@ -14,9 +15,11 @@ import { highAndLow } from "./notes";
 import { type RangeChoice, RangePills } from "./RangePills";
 import { useChartStrings } from "./strings";
 
+export type SavingsPoint = ProgressPoint & Pick<AssetPoint, "peakPaidInYen">;
+
 interface SavingsChartProps<Range extends ChartRange> {
   /** Oldest first; undefined while they load. Keep the array's identity between renders. */
-  points: readonly ProgressPoint[] | undefined;
+  points: readonly SavingsPoint[] | undefined;
   label: string;
   beside?: ReactNode;
   /** What the hero says while nothing is scrubbed. By default, the last point. */
@@ -30,6 +33,9 @@ interface SavingsChartProps<Range extends ChartRange> {
   fallback?: ReactNode;
   testID?: string;
 }
+
+/** A lone dot needs no room, and a newcomer needs what lies below it. */
+const FIRST_DAY_HEIGHT = 72;
 
 function gainAt(point: ProgressPoint | undefined): number {
   return point ? point.valueYen - point.paidInYen : 0;
@@ -87,11 +93,12 @@ export function SavingsChart<Range extends ChartRange>({
     };
   }, [points, label, windowed, change, calloutDate, calloutText, palette, t, dates, yen]);
 
-  function figuresAt(point: ProgressPoint): HeroFigures {
+  function figuresAt(point: SavingsPoint): HeroFigures {
+    const baseYen = point.peakPaidInYen ?? point.paidInYen;
     return {
       amountYen: point.valueYen,
       changeYen: gainAt(point),
-      changePct: point.paidInYen > 0 ? gainPercent(gainAt(point), point.paidInYen) : undefined,
+      changePct: baseYen > 0 ? gainPercent(gainAt(point), baseYen) : undefined,
       caption: t("savingsCaption", { day: dates.day(point.date), paidIn: yen(point.paidInYen) }),
     };
   }
@@ -115,7 +122,7 @@ export function SavingsChart<Range extends ChartRange>({
     <Chart
       {...rest}
       drawing={drawing}
-      height={example ? 200 : 220}
+      height={points?.length === 1 ? FIRST_DAY_HEIGHT : example ? 200 : 220}
       heading={heading}
       describe={(index) => `${yen(points![index]!.valueYen)} · ${figuresAt(points![index]!).caption}`}
       controls={ranges && <RangePills {...ranges} change={change} />}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { radius, size, space, usePalette } from "@/lib/theme";
+import { radius, space, usePalette } from "@/lib/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { Touch } from "./Touch";
+import { TextAction, type TextActionProps } from "./TextAction";
 
 interface BannerProps {
   text: string;
@@ -11,7 +11,7 @@ interface BannerProps {
   /** A `warning` is announced when it appears. */
   kind?: "info" | "warning";
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: TextActionProps;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -36,13 +36,7 @@ export function Banner({ text, title, kind = "info", icon, action, style, testID
             {text}
           </Text>
         </View>
-        {action && (
-          <Touch onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="caption" weight="700" tone="accent">
-              {action.label}
-            </Text>
-          </Touch>
-        )}
+        {action && <TextAction {...action} />}
       </View>
     </View>
   );
@@ -59,5 +53,4 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.md },
-  action: { minHeight: size.target, minWidth: size.target, maxWidth: "100%", justifyContent: "center" },
 });

@@ -1,28 +1,18 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { radius, space, usePalette } from "@/lib/theme";
+import { StyleSheet } from "react-native";
+import { space } from "@/lib/theme";
+import { Disc } from "./Disc";
 import { Icon, type IconName } from "./Icon";
 
 /** The round mark over a centred message: green for `success`, and otherwise grey. */
 export function IconDisc({ icon, success }: { icon: IconName; success?: boolean }): ReactNode {
-  const palette = usePalette();
   return (
-    <View style={[styles.disc, { backgroundColor: success ? palette.action : palette.fill }]}>
+    <Disc diameter={64} filled={success} style={styles.disc}>
       <Icon name={icon} size={28} tone={success ? "onAction" : "second"} />
-    </View>
+    </Disc>
   );
 }
 
-const DIAMETER = 64;
-
 const styles = StyleSheet.create({
-  disc: {
-    width: DIAMETER,
-    height: DIAMETER,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: space.sm,
-    borderRadius: radius.pill,
-  },
+  disc: { alignSelf: "center", marginBottom: space.sm },
 });

@@ -1,10 +1,11 @@
-import { addDays, addMonths, type Day, dayOfMonthOf, monthOf, weekdayOf } from "@kotsubu/core/calendar/day";
+import { type Day, dayOfMonthOf, monthOf } from "@kotsubu/core/calendar/day";
+import { dayWithin, firstOfMonth, weeksFrom } from "@kotsubu/core/calendar/month";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDates } from "@/lib/i18n/dates";
-import { useCommonStrings } from "@/lib/i18n/strings";
 import { radius, size, space, usePalette } from "@/lib/theme";
-import { IconButton } from "./IconButton";
+import { MonthTurner } from "./MonthTurner";
+import { MonthWeeks } from "./MonthWeeks";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -15,14 +16,6 @@ export interface MonthGridProps {
   max?: Day;
 }
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
-// Always six, so that the arrows stay put from month to month.
-const WEEKS = [0, 1, 2, 3, 4, 5];
-
-function firstOfMonth(day: Day): Day {
-  return `${day.slice(0, 8)}01`;
-}
-
 export function MonthGrid({
   value,
   onChange,
@@ -31,21 +24,12 @@ export function MonthGrid({
   today,
 }: MonthGridProps & { today: Day }): ReactNode {
   const palette = usePalette();
-  const t = useCommonStrings();
   const dates = useDates();
-  const within = (day: Day): Day => (day < min ? min : day > max ? max : day);
-  const [first, setFirst] = useState(firstOfMonth(within(value ?? today)));
-
-  function arrow(months: number, icon: `chevron${"" | "s"}-${"left" | "right"}`, label: string): ReactNode {
-    const target = firstOfMonth(within(addMonths(first, months)));
-    return (
-      <IconButton icon={icon} label={label} disabled={target === first} onPress={() => setFirst(target)} />
-    );
-  }
+  const [first, setFirst] = useState(firstOfMonth(dayWithin(value ?? today, min, max)));
 
   function cell(day: Day): ReactNode {
     if (monthOf(day) !== monthOf(first)) return <View key={day} style={styles.cell} />;
-    const allowed = within(day) === day;
+    const allowed = day >= min && day <= max;
     const selected = day === value;
     return (
       <Touch
@@ -75,37 +59,15 @@ export function MonthGrid({
 
   return (
     <View style={styles.grid}>
-      <View style={styles.row}>
-        {arrow(-12, "chevrons-left", t("previousYear"))}
-        {arrow(-1, "chevron-left", t("previousMonth"))}
-        <Text aria-live="polite" variant="label" align="center" maxScale={1.3} style={styles.grows}>
-          {dates.month(first)}
-        </Text>
-        {arrow(1, "chevron-right", t("nextMonth"))}
-        {arrow(12, "chevrons-right", t("nextYear"))}
-      </View>
-      <View aria-hidden style={styles.row}>
-        {WEEK.map((weekday) => (
-          <Text key={weekday} variant="micro" tone="quiet" align="center" maxScale={1.3} style={styles.grows}>
-            {dates.weekdayName(weekday)}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={dates.month(first)}>
-        {WEEKS.map((week) => (
-          <View key={week} style={styles.row}>
-            {WEEK.map((weekday) => cell(addDays(first, week * 7 + weekday - weekdayOf(first))))}
-          </View>
-        ))}
-      </View>
+      <MonthTurner firstDay={first} min={min} max={max} onTurn={setFirst} />
+      {/* Empty weeks stay, so that the arrows keep their place from month to month. */}
+      <MonthWeeks firstDay={first} weeks={weeksFrom(first)} cellFor={cell} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: space.sm, marginHorizontal: -space.lg },
-  row: { flexDirection: "row", alignItems: "center" },
-  grows: { flex: 1 },
+  grid: { marginHorizontal: -space.lg },
   cell: { flex: 1, height: size.target, alignItems: "center", justifyContent: "center" },
   disc: {
     width: 40,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, size, space, usePalette } from "@/lib/theme";
+import { size, space } from "@/lib/theme";
+import { Disc } from "./Disc";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -16,7 +17,6 @@ export interface Shortcut {
 
 /** A row of round buttons, each named underneath. */
 export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
-  const palette = usePalette();
   return (
     <View style={styles.row}>
       {shortcuts.map(({ icon, label, onPress, primary, disabled }, place) => {
@@ -30,9 +30,9 @@ export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
             onPress={() => onPress()}
             style={styles.shortcut}
           >
-            <View style={[styles.disc, { backgroundColor: filled ? palette.action : palette.fill }]}>
+            <Disc diameter={size.button} filled={filled}>
               <Icon name={icon} size={21} tone={filled ? "onAction" : disabled ? "quiet" : "main"} />
-            </View>
+            </Disc>
             <Text
               variant="caption"
               weight="600"
@@ -53,12 +53,5 @@ export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginHorizontal: -space.sm },
   shortcut: { flex: 1, alignItems: "center", gap: space.sm },
-  disc: {
-    width: size.button,
-    height: size.button,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
   label: { maxWidth: "100%" },
 });

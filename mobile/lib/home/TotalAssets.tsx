@@ -1,12 +1,11 @@
 import { type AssetPoint, type Assets, getAssetHistory } from "@kotsubu/core/api/assets";
-import type { ProgressPoint } from "@kotsubu/core/api/plans";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { memo, type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { prefetch, useApi } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
 import { DAILY_RANGES } from "@/lib/chart/RangePills";
-import { SavingsChart } from "@/lib/chart/SavingsChart";
+import { SavingsChart, type SavingsPoint } from "@/lib/chart/SavingsChart";
 import { Bleed } from "@/lib/components/Bleed";
 import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
@@ -17,8 +16,13 @@ import { setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { durationMs } from "@/lib/theme";
 import { useHomeStrings } from "./strings";
 
-function progressOf(history: AssetPoint[]): ProgressPoint[] {
-  return history.map(({ date, totalYen, paidInYen }) => ({ date, valueYen: totalYen, paidInYen }));
+function progressOf(history: AssetPoint[]): SavingsPoint[] {
+  return history.map(({ date, totalYen, paidInYen, peakPaidInYen }) => ({
+    date,
+    valueYen: totalYen,
+    paidInYen,
+    peakPaidInYen,
+  }));
 }
 
 function isEmptyAccount({ totalYen, paidInYen }: Assets): boolean {
@@ -44,27 +48,34 @@ export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): React
     return () => clearTimeout(timer);
   }, [drawn]);
 
-  function chartOf({ totalYen, dayChangeYen, dayChangePct, changeDate }: Assets): ReactNode {
+  function chartOf({ totalYen, dayChangeYen, dayChangePct, changeDate, holdings }: Assets): ReactNode {
     return (
-      <Bleed>
-        <SavingsChart
-          points={points}
-          label={t("total")}
-          beside={<AmountsSwitch />}
-          resting={{
-            amountYen: totalYen,
-            changeYen: dayChangeYen,
-            changePct: dayChangePct,
-            caption:
-              changeDate === today
-                ? t("changeToday")
-                : t("changeOn", { day: dates.weekdayAndDay(changeDate) }),
-          }}
-          ranges={{ options: DAILY_RANGES, value: range, onChange: setRange }}
-          fallback={history.error && <Loaded query={history}>{() => null}</Loaded>}
-          testID="home-chart"
-        />
-      </Bleed>
+      <>
+        <Bleed>
+          <SavingsChart
+            points={points}
+            label={t("total")}
+            beside={<AmountsSwitch />}
+            resting={{
+              amountYen: totalYen,
+              changeYen: dayChangeYen,
+              changePct: dayChangePct,
+              caption:
+                changeDate === today
+                  ? t("changeToday")
+                  : t("changeOn", { day: dates.weekdayAndDay(changeDate) }),
+            }}
+            ranges={{ options: DAILY_RANGES, value: range, onChange: setRange }}
+            fallback={history.error && <Loaded query={history}>{() => null}</Loaded>}
+            testID="home-chart"
+          />
+        </Bleed>
+        {holdings.some(({ viewOnly }) => viewOnly) && (
+          <Text variant="caption" tone="quiet">
+            {t("outsideNote")}
+          </Text>
+        )}
+      </>
     );
   }
 

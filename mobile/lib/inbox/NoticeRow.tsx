@@ -4,11 +4,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useService } from "@/lib/api/useService";
+import { Disc } from "@/lib/components/Disc";
 import { Icon } from "@/lib/components/Icon";
 import { ListRow } from "@/lib/components/ListRow";
 import { Text } from "@/lib/components/Text";
 import { useDates } from "@/lib/i18n/dates";
-import { radius, space, usePalette } from "@/lib/theme";
+import { space } from "@/lib/theme";
 import { useInboxStrings } from "./strings";
 import { useNoticeView } from "./useNoticeView";
 
@@ -28,7 +29,6 @@ export function NoticeRow({
   isNew: boolean;
 }): ReactNode {
   const t = useInboxStrings();
-  const palette = usePalette();
   const dates = useDates();
   const { today } = useService();
   const view = useNoticeView()(notice);
@@ -38,9 +38,9 @@ export function NoticeRow({
     <ListRow
       testID="notice"
       left={
-        <View style={[styles.disc, { backgroundColor: palette.fill }]}>
+        <Disc diameter={40} style={styles.disc}>
           <Icon name={view.icon} size={18} tone={view.warns ? "danger" : "second"} />
-        </View>
+        </Disc>
       }
       title={view.title}
       subtitle={
@@ -68,13 +68,6 @@ export function NoticeRow({
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    width: 40,
-    height: 40,
-    alignSelf: "flex-start",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
+  disc: { alignSelf: "flex-start" },
   when: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
 });

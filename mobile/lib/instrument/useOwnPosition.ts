@@ -19,6 +19,7 @@ function together(holdings: Holding[]): OwnPosition | undefined {
   if (quantity === 0) return undefined;
   const costYen = sumOf(holdings, (holding) => holding.costYen);
   const gainYen = sumOf(holdings, (holding) => holding.gainYen);
+  const avgCost = sumOf(holdings, (holding) => holding.avgCost * holding.quantity) / quantity;
   return {
     holdings,
     quantity,
@@ -26,8 +27,8 @@ function together(holdings: Holding[]): OwnPosition | undefined {
     gainYen,
     gainPct: gainPercent(gainYen, costYen),
     valueYen: sumOf(holdings, (holding) => holding.marketValueYen),
-    // For display: tax uses each frame's own average.
-    avgCost: Number((sumOf(holdings, (holding) => holding.avgCost * holding.quantity) / quantity).toFixed(2)),
+    // For display: tax uses each frame's own average. A fund's is in whole yen, like its NAV.
+    avgCost: Number(avgCost.toFixed(holdings[0]!.class === "fund" ? 0 : 2)),
   };
 }
 

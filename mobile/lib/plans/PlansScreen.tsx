@@ -19,6 +19,7 @@ import { AccountButtons } from "@/lib/session/AccountButtons";
 import { Gate } from "@/lib/session/Gate";
 import { useSession } from "@/lib/session/useSession";
 import { space } from "@/lib/theme";
+import { FiguresNote } from "./FiguresNote";
 import { Figures } from "./Figures";
 import { CashWarning } from "./outlook/CashWarning";
 import { LookAhead } from "./outlook/LookAhead";
@@ -92,6 +93,7 @@ function Overview({ plans, outlook }: { plans: Plan[]; outlook: UseQueryResult<O
         <Loaded query={outlook} secondary height={160}>
           {(totals) => <Totals outlook={totals} />}
         </Loaded>
+        <FiguresNote plans={plans} />
         <CashWarning />
       </View>
       {running.length > 0 ? (

@@ -10,6 +10,7 @@ import { yenText } from "@/lib/i18n/numbers";
 import { useErrorText } from "@/lib/i18n/useErrorText";
 import { useInstrumentName } from "@/lib/instrument/useInstrumentName";
 import { useSizeText } from "@/lib/keypad/useSizeText";
+import { usePlans } from "@/lib/plans/usePlans";
 import { countedIn } from "./entry";
 import { KeyDates } from "./KeyDates";
 import { ProspectusCheck } from "./ProspectusCheck";
@@ -57,6 +58,7 @@ export function Review({ ticket, draft, busy, failure, onConfirm }: ReviewProps)
           day: dates.shortDay(ticket.pricingDate),
         })}
       </Text>
+      {isFund && !buys && <PlanGoesOn code={ticket.code} />}
       {needsProspectus && (
         <ProspectusCheck code={ticket.code} value={acknowledged} onChange={setAcknowledged} />
       )}
@@ -70,4 +72,10 @@ export function Review({ ticket, draft, busy, failure, onConfirm }: ReviewProps)
       />
     </>
   );
+}
+
+function PlanGoesOn({ code }: { code: string }): ReactNode {
+  const t = useTradeStrings();
+  const hasPlan = usePlans(code).data?.some(({ status }) => status === "active");
+  return hasPlan && <Banner icon="repeat" text={t("planGoesOn")} />;
 }

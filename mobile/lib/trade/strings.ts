@@ -66,6 +66,7 @@ export const useTradeStrings = defineStrings({
     "promise.shareBuy":
       "The price may move before it fills. If it rises past your cash or allowance, nothing is bought. The value can fall.",
     "promise.shareSell": "The price may move before it fills, so you may receive a little more or less.",
+    planGoesOn: "Selling does not stop your plan. To stop buying, pause it in Plans.",
     seeHistory: "Look for it in History",
     prospectusRead: "I have read the prospectus",
     prospectusOpen: "Read it",
@@ -108,6 +109,7 @@ export const useTradeStrings = defineStrings({
     "next.fund": "{{priced}}の値段・{{deadline}}まで取消可",
     "next.open": "取引時間中・次についた値段で成立します",
     "next.closed": "市場が開くまでは取り消せます",
+    planGoesOn: "売却しても、つみたては続きます。止めるには「つみたて」で休止してください。",
     review: "注文内容を確認する",
     "confirm.buy": "購入内容の確認",
     "confirm.sell": "売却内容の確認",

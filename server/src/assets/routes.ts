@@ -1,10 +1,10 @@
 import * as api from "@kotsubu/core/api/assets";
 import { DONE } from "@kotsubu/core/api/common";
+import { viewHistory } from "@kotsubu/core/assets/history";
 import { viewAssets } from "@kotsubu/core/assets/view";
 import { chooseReinvestment } from "@kotsubu/core/book/actions";
 import { todayOf } from "@kotsubu/core/book/book";
 import type { SnapshotRecord } from "@kotsubu/core/book/records";
-import { totalAssetsYen, totalPaidInYen } from "@kotsubu/core/book/valuation";
 import { dayOf, type Day } from "@kotsubu/core/calendar/day";
 import { rangeStart } from "@kotsubu/core/calendar/range";
 import type { FastifyInstance } from "fastify";
@@ -17,6 +17,9 @@ const SNAPSHOTS_SQL = `
     select date, total_yen as "totalYen", paid_in_yen as "paidInYen" from snapshots
     where account_id = $1 and date >= $2 order by date desc limit $3
   ) r`;
+
+const PEAK_SQL =
+  "select coalesce(max(paid_in_yen), 0) as yen from snapshots where account_id = $1 and date < $2";
 
 // The day's change is measured from one of the last two snapshots.
 const RECENT_SNAPSHOTS = 2;
@@ -42,6 +45,14 @@ export function assetRoutes(app: FastifyInstance): void {
     return stored.concat(unsaved.filter(({ date }) => date >= from && date > lastStored));
   }
 
+  async function peakPaidInBefore(accountId: number, unsaved: SnapshotRecord[], day: Day): Promise<number> {
+    const [stored] = await runPrepared<{ yen: number }>(db, PEAK_SQL, [accountId, day]);
+    return unsaved.reduce(
+      (peak, { date, paidInYen }) => (date < day ? Math.max(peak, paidInYen) : peak),
+      stored!.yen,
+    );
+  }
+
   route(app, api.getAssets, async ({ member }) => {
     const { book, market } = await readAccount(context, member.accountId);
     const recent = await snapshotsFrom(member.accountId, book.snapshots, "1900-01-01", RECENT_SNAPSHOTS);
@@ -50,13 +61,12 @@ export function assetRoutes(app: FastifyInstance): void {
 
   route(app, api.getAssetHistory, async ({ query, member }) => {
     const { book, market } = await readAccount(context, member.accountId);
-    const today = todayOf(book);
-    const past = await snapshotsFrom(member.accountId, book.snapshots, rangeStart(query.range, today), null);
-    const totalYen = totalAssetsYen(book, market, book.account.through);
-    return [
-      ...past.filter(({ date }) => date < today),
-      { date: today, totalYen, paidInYen: totalPaidInYen(book) },
-    ];
+    const from = rangeStart(query.range, todayOf(book));
+    const [snapshots, earlierPeakYen] = await Promise.all([
+      snapshotsFrom(member.accountId, book.snapshots, from, null),
+      peakPaidInBefore(member.accountId, book.snapshots, from),
+    ]);
+    return viewHistory(book, market, snapshots, earlierPeakYen);
   });
 
   route(app, api.listOwnTrades, async ({ params, query, member }) => {

@@ -1,17 +1,15 @@
 import type { PracticeHolding } from "@kotsubu/core/api/link";
 import type { OutsideHolding } from "@kotsubu/core/book/records";
-import { DAY_MS, dayOf, instantOf } from "@kotsubu/core/calendar/day";
-import { multiplyDivide } from "@kotsubu/core/money/exact";
 import type { Context } from "../context";
 import type { Custody } from "../firm/linking";
 
 const STATEMENTS_PER_PAGE = 200;
-const SWING_BASIS_POINTS = 400;
 
 export const SAMPLE_HOLDINGS: PracticeHolding[] = [
   {
     code: "US-SAMPLE",
-    name: "サンプル米国株 Sample US",
+    name: "サンプル米国株",
+    nameEn: "Sample US share",
     class: "us_stock",
     quantity: 1,
     costYen: 21_400,
@@ -19,7 +17,8 @@ export const SAMPLE_HOLDINGS: PracticeHolding[] = [
   },
   {
     code: "CN-SAMPLE",
-    name: "サンプル中国株 Sample CN",
+    name: "サンプル中国株",
+    nameEn: "Sample Chinese share",
     class: "cn_stock",
     quantity: 10,
     costYen: 9_200,
@@ -27,55 +26,69 @@ export const SAMPLE_HOLDINGS: PracticeHolding[] = [
   },
   {
     code: "BOND-SAMPLE",
-    name: "サンプル債券 Sample bond",
+    name: "サンプル債券",
+    nameEn: "Sample bond",
     class: "bond",
     quantity: 10_000,
     costYen: 10_000,
     valueYen: 10_020,
   },
-  { code: "XAU", name: "金 Gold", class: "metal", quantity: 0.8, costYen: 11_500, valueYen: 15_900 },
-  { code: "XPT", name: "プラチナ Platinum", class: "metal", quantity: 0.5, costYen: 3_100, valueYen: 3_400 },
-  { code: "XAG", name: "銀 Silver", class: "metal", quantity: 12, costYen: 2_500, valueYen: 2_700 },
+  {
+    code: "XAU",
+    name: "金",
+    nameEn: "Gold",
+    class: "metal",
+    quantity: 0.8,
+    costYen: 11_500,
+    valueYen: 15_900,
+  },
+  {
+    code: "XPT",
+    name: "プラチナ",
+    nameEn: "Platinum",
+    class: "metal",
+    quantity: 0.5,
+    costYen: 3_100,
+    valueYen: 3_400,
+  },
+  {
+    code: "XAG",
+    name: "銀",
+    nameEn: "Silver",
+    class: "metal",
+    quantity: 12,
+    costYen: 2_500,
+    valueYen: 2_700,
+  },
 ];
 
-/** Drifting values follow slow waves of different lengths, from one business day to the next. Bonds stay put. */
-function valued({ clock, market }: Context, holdings: PracticeHolding[], drifts: boolean): OutsideHolding[] {
-  const valuedAt = clock.now();
-  const dayNumber = instantOf(market.calendar.onOrBefore(dayOf(valuedAt))) / DAY_MS;
-  return holdings.map((holding, index) => {
-    const wave = drifts && holding.class !== "bond" ? Math.sin(dayNumber / (11 + 4 * index)) : 0;
-    const valueYen = multiplyDivide(
-      holding.valueYen,
-      10_000 + Math.round(wave * SWING_BASIS_POINTS),
-      10_000,
-      "nearest",
-    );
-    return { ...holding, valueYen, valuedAt };
-  });
+/** Their values stay put, so a member's chart moves only with what they do in the app. */
+function valued({ clock }: Context, holdings: PracticeHolding[]): OutsideHolding[] {
+  return holdings.map((holding) => ({ ...holding, valuedAt: clock.now() }));
 }
 
 export const PRACTICE_CUSTODY: Custody = {
   async holdingsOf(context, accountId) {
     const login = await context.db
       .selectFrom("practiceLogins")
-      .select(["holdings", "drifts"])
+      .select("holdings")
       .where("accountId", "=", accountId)
       .executeTakeFirst();
-    return login ? valued(context, login.holdings, login.drifts) : [];
+    return login ? valued(context, login.holdings) : [];
   },
 
   async statementsAfter(context, after) {
     const logins = await context.db
       .selectFrom("practiceLogins")
-      .select(["accountId", "holdings", "drifts"])
+      .select(["accountId", "holdings"])
       .where("accountId", ">", after)
       .where(({ fn }) => fn<number>("jsonb_array_length", ["holdings"]), ">", 0)
       .orderBy("accountId")
       .limit(STATEMENTS_PER_PAGE)
       .execute();
-    return logins.map(({ accountId, holdings, drifts }) => ({
+    return logins.map(({ accountId, holdings }) => ({
       accountId,
-      holdings: valued(context, holdings, drifts),
+      holdings: valued(context, holdings),
     }));
   },
 };

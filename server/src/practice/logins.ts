@@ -21,7 +21,6 @@ interface PracticeLogin {
   cashYen: number;
   nisaOpen: boolean;
   holdings: PracticeHolding[];
-  drifts?: boolean;
 }
 
 interface Key {
@@ -43,7 +42,6 @@ export async function openPracticeLogin(context: Context, login: PracticeLogin):
         passwordHash,
         accountId: id,
         holdings: JSON.stringify(login.holdings),
-        drifts: login.drifts ?? false,
       })
       .onConflict((conflict) => conflict.doNothing())
       .returning("accountId")
@@ -85,7 +83,6 @@ async function sampleAccountOf(context: Context, userId: string): Promise<number
     cashYen: SAMPLE_CASH_YEN,
     nisaOpen: true,
     holdings: SAMPLE_HOLDINGS,
-    drifts: true,
   };
   return (await keyOfLogin(context.db, loginId))?.accountId ?? openPracticeLogin(context, sample);
 }

@@ -7,8 +7,6 @@ export interface PracticeTables {
     passwordHash: string;
     accountId: number;
     holdings: JSONColumnType<PracticeHolding[]>;
-    /** Whether the holdings' values move from day to day, as the demo's do. */
-    drifts: boolean;
   };
   practiceConsents: {
     ticketHash: string;

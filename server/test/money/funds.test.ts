@@ -142,6 +142,21 @@ test("bad amounts, dates and state changes get a clear message and change nothin
   expect(await snapshot()).toEqual(before);
 });
 
+test("the history keeps the most that was paid in, so a withdrawal inflates no percentage", async ({
+  start,
+}) => {
+  const { server, me } = await withFund(start);
+  await server.moveClock(jst("2027-01-13 10:00"));
+  await me.post("/withdrawals", withRequestId({ amountYen: 9_900, password: "" }));
+  const after = { totalYen: 100, paidInYen: 100, peakPaidInYen: 10_000 };
+  expect((await me.get("/assets/history?range=1M")).slice(-2)).toEqual([
+    { date: "2027-01-12", totalYen: 10_000, paidInYen: 10_000 },
+    { date: "2027-01-13", ...after },
+  ]);
+  await server.moveClock(jst("2027-03-15 10:00"));
+  expect((await me.get("/assets/history?range=1M"))[0]).toMatchObject(after);
+});
+
 test("a deposit is never a gain: ¥100, plus ¥9,900, closing at ¥9,950, is −¥50 and −0.5%", async ({
   start,
 }) => {

@@ -1,10 +1,12 @@
-import { addDays, type Day, dayOfMonthOf, monthOf, weekdayOf } from "@kotsubu/core/calendar/day";
+import { type Day, dayOfMonthOf, monthOf } from "@kotsubu/core/calendar/day";
+import { weeksFrom } from "@kotsubu/core/calendar/month";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { MonthWeeks } from "@/lib/components/MonthWeeks";
 import { Text } from "@/lib/components/Text";
 import { Touch } from "@/lib/components/Touch";
 import { useDates } from "@/lib/i18n/dates";
-import { radius, size, space, usePalette } from "@/lib/theme";
+import { radius, size, usePalette } from "@/lib/theme";
 import type { DayEntry } from "./entries";
 import { Mark } from "./Mark";
 import { useCalendarStrings } from "./strings";
@@ -17,20 +19,11 @@ interface MarkedMonthProps {
   onSelect: (day: Day) => void;
 }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const MOST_WEEKS = 6;
-
-function weeksOf(firstDay: Day): Day[][] {
-  const sunday = addDays(firstDay, -weekdayOf(firstDay));
-  return Array.from({ length: MOST_WEEKS }, (_, week) =>
-    WEEKDAYS.map((weekday) => addDays(sunday, week * 7 + weekday)),
-  ).filter((days) => days.some((day) => monthOf(day) === monthOf(firstDay)));
-}
-
 export function MarkedMonth({ firstDay, today, entries, selected, onSelect }: MarkedMonthProps): ReactNode {
   const t = useCalendarStrings();
   const dates = useDates();
   const palette = usePalette();
+  const weeks = weeksFrom(firstDay).filter((days) => days.some((day) => monthOf(day) === monthOf(firstDay)));
 
   function cellFor(day: Day): ReactNode {
     const entry = entries.find(({ date }) => date === day);
@@ -70,20 +63,7 @@ export function MarkedMonth({ firstDay, today, entries, selected, onSelect }: Ma
 
   return (
     <View style={styles.month}>
-      <View aria-hidden style={styles.week}>
-        {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="micro" tone="quiet" align="center" maxScale={1.3} style={styles.name}>
-            {dates.weekdayName(weekday)}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={dates.month(firstDay)}>
-        {weeksOf(firstDay).map((days) => (
-          <View key={days[0]} style={styles.week}>
-            {days.map(cellFor)}
-          </View>
-        ))}
-      </View>
+      <MonthWeeks firstDay={firstDay} weeks={weeks} cellFor={cellFor} />
     </View>
   );
 }
@@ -91,8 +71,6 @@ export function MarkedMonth({ firstDay, today, entries, selected, onSelect }: Ma
 const styles = StyleSheet.create({
   // Seven full-size targets need all but 6 points of each gutter on the narrowest phone.
   month: { marginHorizontal: -14 },
-  week: { flexDirection: "row" },
-  name: { flex: 1, paddingVertical: space.sm },
   cell: {
     flex: 1,
     minHeight: size.button,

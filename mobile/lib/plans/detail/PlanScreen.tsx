@@ -16,6 +16,7 @@ import { Gate } from "@/lib/session/Gate";
 import { useSession } from "@/lib/session/useSession";
 import { space } from "@/lib/theme";
 import { PlanCalendar } from "../calendar/PlanCalendar";
+import { FiguresNote } from "../FiguresNote";
 import { ChoiceRows } from "../form/ChoiceRows";
 import { PlanTags } from "../PlanTags";
 import { usePlanWording } from "../wording";
@@ -56,6 +57,7 @@ function Details({ plan }: { plan: Plan }): ReactNode {
           <PlanTags plan={plan} />
         </View>
         <Progress plan={plan} />
+        <FiguresNote plans={[plan]} />
         <PlanActions plan={plan} />
         <View style={styles.notices}>
           <PlanStatus plan={plan} />

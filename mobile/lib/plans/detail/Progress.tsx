@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useApi } from "@/lib/api/hooks";
 import { SavingsChart } from "@/lib/chart/SavingsChart";
 import { Bleed } from "@/lib/components/Bleed";
-import { Icon } from "@/lib/components/Icon";
+import { IconDisc } from "@/lib/components/IconDisc";
 import { Loaded } from "@/lib/components/Loaded";
 import { Text } from "@/lib/components/Text";
 import { numberText } from "@/lib/i18n/numbers";
 import { usePrivateYen } from "@/lib/i18n/usePrivateYen";
-import { radius, space, usePalette } from "@/lib/theme";
+import { space } from "@/lib/theme";
 import { usePlanDetailStrings } from "./strings";
 
 /** Paid in against value, or word that there is nothing to draw yet. */
@@ -45,9 +45,7 @@ function Ready(): ReactNode {
   const t = usePlanDetailStrings();
   return (
     <View style={styles.ready}>
-      <View style={[styles.disc, { backgroundColor: usePalette().action }]}>
-        <Icon name="check" size={30} tone="onAction" />
-      </View>
+      <IconDisc icon="check" success />
       <Text variant="headline" align="center">
         {t("readyTitle")}
       </Text>
@@ -60,13 +58,4 @@ function Ready(): ReactNode {
 
 const styles = StyleSheet.create({
   ready: { gap: space.sm, paddingVertical: space.md },
-  disc: {
-    width: 64,
-    height: 64,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: space.sm,
-    borderRadius: radius.pill,
-  },
 });

@@ -36,7 +36,11 @@ export function SoFar({ plan }: { plan: Plan }): ReactNode {
         label={t("units")}
         beside={<Explain term="units" figures={nav ? { units, nav } : undefined} />}
         value={unitsText(units)}
-        note={heldUnits < units ? t("unitsSold", { units: unitsText(heldUnits) }) : undefined}
+        note={
+          heldUnits === units
+            ? undefined
+            : t(heldUnits < units ? "unitsSold" : "unitsBeyond", { units: unitsText(heldUnits) })
+        }
         testID="plan-units"
       />
       <ValueRow

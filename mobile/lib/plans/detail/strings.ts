@@ -51,6 +51,7 @@ export const usePlanDetailStrings = defineStrings({
     units: "Units bought",
     unitsSold:
       "Some have been sold since: you hold {{units}} units of this fund. The value above counts all that the plan bought.",
+    unitsBeyond: "With other purchases and reinvested distributions, you hold {{units}} units of this fund.",
     avgCost: "Average cost",
     avgCostNote: "Per 10,000 units, like the NAV",
     settings: "Settings",
@@ -105,6 +106,7 @@ export const usePlanDetailStrings = defineStrings({
     units: "買付口数",
     unitsSold:
       "一部を売却済みで、このファンドの保有は{{units}}口です。上の評価額は、買い付けた全口数で計算しています。",
+    unitsBeyond: "ほかの購入や分配金の再投資を合わせると、このファンドの保有は{{units}}口です。",
     avgCost: "平均取得単価",
     avgCostNote: "基準価額と同じ、1万口あたりの金額です",
     settings: "設定",

@@ -1,19 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Disc } from "@/lib/components/Disc";
 import { Icon, type IconName } from "@/lib/components/Icon";
 import { Text } from "@/lib/components/Text";
-import { Touch } from "@/lib/components/Touch";
-import { radius, size, space, usePalette } from "@/lib/theme";
+import { TextAction, type TextActionProps } from "@/lib/components/TextAction";
+import { space, usePalette } from "@/lib/theme";
 
 export interface MilestoneProps {
   icon: IconName;
   title: string;
   lines: string[];
   warns?: boolean;
-  action?: { label: string; onPress: () => void };
+  action?: TextActionProps;
 }
-
-const DISC = 36;
 
 /** One stop on the look-ahead's line. */
 export function Milestone({
@@ -28,9 +27,9 @@ export function Milestone({
   return (
     <View style={styles.stop} testID="milestone">
       <View style={styles.rail}>
-        <View style={[styles.disc, { backgroundColor: palette.fill }]}>
+        <Disc diameter={36}>
           <Icon name={icon} size={16} tone={warns ? "danger" : "second"} />
-        </View>
+        </Disc>
         {!last && <View style={[styles.line, { backgroundColor: palette.hairline }]} />}
       </View>
       <View style={[styles.words, action && styles.withAction]}>
@@ -40,13 +39,7 @@ export function Milestone({
             {line}
           </Text>
         ))}
-        {action && (
-          <Touch feedback="dim" onPress={action.onPress} style={styles.action}>
-            <Text variant="caption" weight="700" tone="accent">
-              {action.label}
-            </Text>
-          </Touch>
-        )}
+        {action && <TextAction {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -55,22 +48,8 @@ export function Milestone({
 const styles = StyleSheet.create({
   stop: { flexDirection: "row", gap: space.md },
   rail: { alignItems: "center" },
-  disc: {
-    width: DISC,
-    height: DISC,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
   line: { flex: 1, width: 1 },
   words: { flex: 1, gap: space.xs, paddingTop: 7, paddingBottom: space.gutter },
   withAction: { paddingBottom: space.xs },
-  action: {
-    minHeight: size.target,
-    minWidth: size.target,
-    maxWidth: "100%",
-    alignSelf: "flex-start",
-    justifyContent: "center",
-    marginTop: -space.xs,
-  },
+  action: { alignSelf: "flex-start", marginTop: -space.xs },
 });

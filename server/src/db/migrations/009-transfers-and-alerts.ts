@@ -10,4 +10,6 @@ create table unfinished_transfers (
 
 alter table favourites add column armed_at bigint not null default 0;
 create index on favourites (code, armed_at) where alerts_on;
+
+alter table practice_logins drop column drifts;
 `;
