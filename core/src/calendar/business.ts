@@ -1,10 +1,10 @@
 import holidayJp from "@holiday-jp/holiday_jp";
-import { addDays, weekdayOf, type Day } from "./day";
+import { addDays, isWeekend, type Day } from "./day";
 
 function isBankDay(day: Day): boolean {
   const monthAndDay = day.slice(5);
   const isYearEnd = monthAndDay === "12-31" || monthAndDay <= "01-03";
-  return weekdayOf(day) % 6 !== 0 && !isYearEnd && !(day in holidayJp.holidays);
+  return !isWeekend(day) && !isYearEnd && !(day in holidayJp.holidays);
 }
 
 /** Japan's business days, less any closures: the operator's for the market, or a fund's own. */

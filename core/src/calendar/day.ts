@@ -71,6 +71,10 @@ export function weekdayOf(day: Day): number {
   return new Date(instantOf(day) + JAPAN_OFFSET_MS).getUTCDay();
 }
 
+export function isWeekend(day: Day): boolean {
+  return weekdayOf(day) % 6 === 0;
+}
+
 export function addDays(day: Day, count: number): Day {
   return dayOf(instantOf(day) + count * DAY_MS);
 }

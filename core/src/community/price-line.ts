@@ -3,7 +3,7 @@ import { rangeStart } from "../calendar/range";
 import { priceNow } from "../market/change";
 import type { Listing } from "../market/listing";
 import { movementBetween } from "../market/movement";
-import { dividedBySplit, indexOnOrBefore, latestPrice, splitFactorBetween } from "../market/prices";
+import { dividedBySplit, indexBefore, latestPrice, splitFactorBetween } from "../market/prices";
 import { seriesSince } from "../market/series";
 import { keptIndexes } from "../market/thinning";
 import type { MoveRange } from "./rules";
@@ -43,7 +43,7 @@ export function priceMove(
   const lastDay = latest.day;
   if (range === "1D") {
     const { prevClose } = priceNow(listing, now);
-    const day = listing.days[indexOnOrBefore(listing.days, addDays(lastDay, -1))] ?? lastDay;
+    const day = listing.days[indexBefore(listing.days, lastDay)] ?? lastDay;
     return prevClose === null ? null : { ...lineOf(day, [prevClose, latest.price]), lastDay };
   }
   const { days, prices } = seriesSince(listing, rangeStart(range, dayOf(now)), now);

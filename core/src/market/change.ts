@@ -1,8 +1,8 @@
 import type { PriceNow } from "../api/market";
-import { addDays, dayOf, isoOf, type Instant } from "../calendar/day";
+import { dayOf, isoOf, type Instant } from "../calendar/day";
 import type { Listing } from "./listing";
 import { movementBetween } from "./movement";
-import { dividedBySplit, indexOnOrBefore, latestPrice, splitFactorBetween, type KnownPrice } from "./prices";
+import { dividedBySplit, indexBefore, latestPrice, splitFactorBetween, type KnownPrice } from "./prices";
 
 const NO_PRICE: PriceNow = {
   lastPrice: null,
@@ -15,7 +15,7 @@ const NO_PRICE: PriceNow = {
 function closeBefore(listing: Listing, latest: KnownPrice): number | null {
   const { tick } = listing;
   const given = tick !== null && dayOf(tick.at) === latest.day ? tick.prevClose : null;
-  const index = indexOnOrBefore(listing.days, addDays(latest.day, -1));
+  const index = indexBefore(listing.days, latest.day);
   if (index < 0) return given === null ? null : dividedBySplit(given, latest.splitFactor);
   const factorSince = splitFactorBetween(listing, listing.days[index]!, latest.day);
   // Feeds differ on whether they divide their previous close by a split, so across one ours is used.

@@ -28,6 +28,11 @@ export function indexOnOrBefore<When extends Day | Instant>(days: readonly When[
   return low - 1;
 }
 
+/** The position of the last day before `day`, or -1. */
+export function indexBefore(days: readonly Day[], day: Day): number {
+  return indexOnOrBefore(days, addDays(day, -1));
+}
+
 /** The position of the last close that is known by `now`, or -1. */
 export function lastKnownIndex(listing: Listing, now: Instant): number {
   const today = dayOf(now);

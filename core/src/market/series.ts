@@ -1,7 +1,7 @@
 import type { ChartRange } from "../api/common";
-import { addDays, dayOf, type Day, type Instant } from "../calendar/day";
+import { dayOf, type Day, type Instant } from "../calendar/day";
 import type { Listing } from "./listing";
-import { dividedBySplit, indexOnOrBefore, lastKnownIndex, latestPrice, splitFactorBetween } from "./prices";
+import { dividedBySplit, indexBefore, lastKnownIndex, latestPrice, splitFactorBetween } from "./prices";
 
 export type DailyRange = Exclude<ChartRange, "1D">;
 
@@ -15,7 +15,7 @@ export function seriesSince(listing: Listing, from: Day, now: Instant): Series {
   const latest = latestPrice(listing, now);
   if (latest === null) return { days: [], prices: [] };
   const today = dayOf(now);
-  const start = indexOnOrBefore(listing.days, addDays(from, -1)) + 1;
+  const start = indexBefore(listing.days, from) + 1;
   const days = listing.days.slice(start, lastKnownIndex(listing, now) + 1);
   let prices = listing.closes.slice(start, start + days.length);
   if (splitFactorBetween(listing, from, today) > 1) {

@@ -1,6 +1,6 @@
 import { addDays, type Day } from "../calendar/day";
 import type { Listing } from "./listing";
-import { indexOnOrBefore } from "./prices";
+import { indexBefore } from "./prices";
 
 /** Spans the longest holidays. Over a wider gap a price can move as far as a split would take it. */
 const LONGEST_GAP_DAYS = 14;
@@ -18,7 +18,7 @@ export function closesWithoutSplit(
   { days, closes }: Pick<Listing, "days" | "closes">,
   { day, ratio }: { day: Day; ratio: number },
 ): { before: DayClose; after: DayClose } | null {
-  const index = indexOnOrBefore(days, addDays(day, -1));
+  const index = indexBefore(days, day);
   if (index < 0 || index + 1 === days.length) return null;
   const before = { day: days[index]!, price: closes[index]! };
   const after = { day: days[index + 1]!, price: closes[index + 1]! };

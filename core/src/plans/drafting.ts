@@ -1,7 +1,7 @@
 import type { PlanChoices, PlanDraft } from "../api/plans";
 import { listingOf, nextId, todayOf, type Book, type Market } from "../book/book";
 import type { PlanRecord } from "../book/records";
-import { addDays, addMonths, dayOfMonthOf, weekdayOf, type Day } from "../calendar/day";
+import { addDays, addMonths, dayOfMonthOf, isWeekend, weekdayOf, type Day } from "../calendar/day";
 import type { Terms } from "../market/listing";
 import type { Frame, TaxAccount } from "../nisa/frames";
 import { dealingCalendar } from "../orders/dates";
@@ -10,6 +10,7 @@ import { tidyLine } from "../text/characters";
 import { choicesRefusal } from "./choices";
 import { scheduledOnOrAfter } from "./schedule";
 
+const MONDAY = 1;
 const MAX_MONTHS_AHEAD = 60;
 
 export function refuseDistantDay(book: Book, day: Day): void {
@@ -28,7 +29,10 @@ function settleChoices(typed: PlanChoices, defaultDay: Day): Pick<PlanRecord, ke
     amountYen,
     frequency,
     dayOfMonth: frequency === "monthly" ? (typed.dayOfMonth ?? dayOfMonthOf(defaultDay)) : null,
-    dayOfWeek: frequency === "weekly" ? (typed.dayOfWeek ?? (weekdayOf(defaultDay) % 6 || 1)) : null,
+    dayOfWeek:
+      frequency === "weekly"
+        ? (typed.dayOfWeek ?? (isWeekend(defaultDay) ? MONDAY : weekdayOf(defaultDay)))
+        : null,
     bonus: bonus
       ? { months: [...new Set(bonus.months)].sort((a, b) => a - b), amountYen: bonus.amountYen }
       : null,

@@ -1,8 +1,8 @@
 import type { ProgressPoint } from "../api/plans";
-import { addDays, type Day, type Instant } from "../calendar/day";
+import { type Day, type Instant } from "../calendar/day";
 import { fundValueYen } from "../funds/units";
 import type { Listing } from "../market/listing";
-import { indexOnOrBefore, lastKnownIndex } from "../market/prices";
+import { indexBefore, lastKnownIndex } from "../market/prices";
 
 export type Purchase = [pricingDate: Day, paidYen: number, units: number];
 
@@ -14,7 +14,7 @@ export function progressOf(listing: Listing, purchases: Purchase[], now: Instant
   let paidInYen = 0;
   let units = 0;
   let counted = 0;
-  for (let index = indexOnOrBefore(listing.days, addDays(purchases[0][0], -1)) + 1; index <= last; index++) {
+  for (let index = indexBefore(listing.days, purchases[0][0]) + 1; index <= last; index++) {
     const date = listing.days[index]!;
     for (let next = purchases[counted]; next && next[0] <= date; next = purchases[++counted]) {
       paidInYen += next[1];

@@ -7,10 +7,10 @@ import { StyleSheet, View } from "react-native";
 import { refresh } from "@/lib/api/cache";
 import { useApi } from "@/lib/api/hooks";
 import { AfterFirstFrame } from "@/lib/components/AfterFirstFrame";
+import { AmountsSwitch } from "@/lib/components/AmountsSwitch";
 import { Button } from "@/lib/components/Button";
 import { Change } from "@/lib/components/Change";
 import { EmptyState } from "@/lib/components/EmptyState";
-import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
 import { Screen } from "@/lib/components/Screen";
 import { Text } from "@/lib/components/Text";
@@ -18,7 +18,6 @@ import { Yen } from "@/lib/components/Yen";
 import { Explain } from "@/lib/explain/Explain";
 import { useCommonStrings } from "@/lib/i18n/strings";
 import { UnconfirmedNotices } from "@/lib/send/UnconfirmedNotices";
-import { setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { space } from "@/lib/theme";
 import { Allocation } from "./Allocation";
 import { CashBalances } from "./CashBalances";
@@ -30,7 +29,6 @@ import { useAssetStrings } from "./strings";
 export function AssetsScreen(): ReactNode {
   const t = useAssetStrings();
   const common = useCommonStrings();
-  const { amountsHidden } = usePreferences();
   const assets = useApi(getAssets, {});
   return (
     <Screen
@@ -38,11 +36,7 @@ export function AssetsScreen(): ReactNode {
       title={common("tab.assets")}
       headerRight={
         <>
-          <IconButton
-            icon={amountsHidden ? "eye-off" : "eye"}
-            label={t(amountsHidden ? "show" : "hide")}
-            onPress={() => setPreferences({ amountsHidden: !amountsHidden })}
-          />
+          <AmountsSwitch />
           <Button kind="quiet" compact label={t("history")} onPress={() => router.push("/history")} />
         </>
       }

@@ -4,8 +4,6 @@ export const useAssetStrings = defineStrings({
   en: {
     total: "Total assets",
     unrealised: "Unrealised gain",
-    hide: "Hide amounts",
-    show: "Show amounts",
     history: "History",
     buy: "Buy",
     emptyTitle: "Your first share can cost a few hundred yen",
@@ -40,8 +38,6 @@ export const useAssetStrings = defineStrings({
   ja: {
     total: "総資産",
     unrealised: "評価損益",
-    hide: "金額を隠す",
-    show: "金額を表示",
     history: "履歴",
     buy: "買う",
     emptyTitle: "はじめての1株は、数百円から買えます",

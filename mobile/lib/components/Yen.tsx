@@ -12,7 +12,7 @@ interface YenProps extends Omit<TextProps, "children"> {
   public?: boolean;
 }
 
-const SYMBOL_SCALE = 0.7;
+export const SYMBOL_SCALE = 0.7;
 const SMALLEST_FITTED_SIZE = TYPE.headline.size;
 
 /** A little over the face's real advances, in ems, so that a fitted figure never overflows. */

@@ -1,18 +1,17 @@
 import { type AssetPoint, type Assets, getAssetHistory } from "@kotsubu/core/api/assets";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { memo, type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { prefetch, useApi } from "@/lib/api/hooks";
 import { useService } from "@/lib/api/useService";
 import { DAILY_RANGES } from "@/lib/chart/RangePills";
 import { SavingsChart, type SavingsPoint } from "@/lib/chart/SavingsChart";
+import { AmountsSwitch } from "@/lib/components/AmountsSwitch";
 import { Bleed } from "@/lib/components/Bleed";
-import { IconButton } from "@/lib/components/IconButton";
 import { Loaded } from "@/lib/components/Loaded";
 import { Text } from "@/lib/components/Text";
 import { Yen } from "@/lib/components/Yen";
 import { useDates } from "@/lib/i18n/dates";
-import { setPreferences, usePreferences } from "@/lib/storage/preferences";
 import { durationMs } from "@/lib/theme";
 import { useHomeStrings } from "./strings";
 
@@ -55,7 +54,7 @@ export function TotalAssets({ query }: { query: UseQueryResult<Assets> }): React
           <SavingsChart
             points={points}
             label={t("total")}
-            beside={<AmountsSwitch />}
+            beside={<AmountsSwitch iconSize={16} tone="quiet" />}
             resting={{
               amountYen: totalYen,
               changeYen: dayChangeYen,
@@ -98,17 +97,3 @@ function NothingYet(): ReactNode {
     </View>
   );
 }
-
-const AmountsSwitch = memo(function AmountsSwitch(): ReactNode {
-  const t = useHomeStrings();
-  const { amountsHidden } = usePreferences();
-  return (
-    <IconButton
-      icon={amountsHidden ? "eye-off" : "eye"}
-      iconSize={16}
-      tone="quiet"
-      label={t(amountsHidden ? "unmaskFigures" : "maskFigures")}
-      onPress={() => setPreferences({ amountsHidden: !amountsHidden })}
-    />
-  );
-});

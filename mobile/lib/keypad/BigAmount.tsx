@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "@/lib/components/Text";
+import { SYMBOL_SCALE } from "@/lib/components/Yen";
 import { numberText } from "@/lib/i18n/numbers";
 import { size, space, TYPE } from "@/lib/theme";
 import { useKeypadStrings } from "./strings";
@@ -15,7 +16,6 @@ interface BigAmountProps {
 }
 
 const DIGIT_EMS = 0.62;
-const SYMBOL_SCALE = 0.7;
 const WORD_SCALE = 0.4;
 
 /** The figure being keyed in. Its size follows from its length, so that a press needs no second layout. */

@@ -9,7 +9,7 @@ import { seriesSince } from "@kotsubu/core/market/series";
 import { Mutex } from "async-mutex";
 import type { Context } from "../context";
 import { runPrepared } from "../db/prepared";
-import { listingOf, type History } from "./store";
+import { listingFrom, type History } from "./store";
 import type { InstrumentRow } from "./tables";
 
 /** An instrument as lists need it: with its latest closes only, so that the whole market fits in memory. */
@@ -53,7 +53,7 @@ export class Catalogue {
       );
       await this.loadHistories(stale);
       for (const terms of stale) {
-        const recent = listingOf(terms, this.histories.get(terms.code) ?? NO_HISTORY);
+        const recent = listingFrom(terms, this.histories.get(terms.code) ?? NO_HISTORY);
         // The server that stored a tick may have a clock slightly ahead of this one.
         const price = priceNow(recent, Math.max(now, terms.tick?.at ?? 0));
         this.entries.set(terms.code, { terms, recent, price });

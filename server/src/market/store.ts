@@ -72,13 +72,13 @@ export class MarketStore {
       if (!terms) continue;
       const history = this.histories.get(code);
       if (history && history.historyVersion >= terms.historyVersion)
-        listings.set(code, listingOf(terms, history));
+        listings.set(code, listingFrom(terms, history));
       else missing.push(code);
     }
     if (missing.length === 0) return listings;
     for (const history of await readHistories(db, missing)) {
       this.histories.set(history.code, history);
-      listings.set(history.code, listingOf(this.instruments.get(history.code)!, history));
+      listings.set(history.code, listingFrom(this.instruments.get(history.code)!, history));
     }
     return listings;
   }
@@ -90,7 +90,7 @@ export class MarketStore {
   }
 }
 
-export function listingOf(
+export function listingFrom(
   terms: InstrumentRow,
   { days, closes, actions, historyVersion }: History,
 ): Listing<InstrumentRow> {

@@ -3,16 +3,8 @@ import * as api from "@kotsubu/core/api/plans";
 import { listingOf, type Book, type Market } from "@kotsubu/core/book/book";
 import { planIn } from "@kotsubu/core/book/plans";
 import type { PlanRecord } from "@kotsubu/core/book/records";
-import {
-  addDays,
-  addMonths,
-  dayInMonth,
-  dayOf,
-  laterOf,
-  monthOf,
-  weekdayOf,
-  yearOf,
-} from "@kotsubu/core/calendar/day";
+import { addDays, addMonths, dayOf, isWeekend, laterOf } from "@kotsubu/core/calendar/day";
+import { firstOfMonth } from "@kotsubu/core/calendar/month";
 import { lastKnownIndex } from "@kotsubu/core/market/prices";
 import { nisaYearOfRun } from "@kotsubu/core/orders/dates";
 import { refuseDistantDay } from "@kotsubu/core/plans/drafting";
@@ -55,10 +47,8 @@ export function planHistoryRoutes(app: FastifyInstance): void {
   route(app, api.getPlanCalendar, async ({ params: { id }, query: { day }, member }) => {
     const { book, market, plan } = await readPlan(member, id);
     const { calendar } = market;
-    const [from, to] = [1, MOST_DAYS_IN_MONTH].map((date) => dayInMonth(yearOf(day), monthOf(day), date)) as [
-      string,
-      string,
-    ];
+    const from = firstOfMonth(day);
+    const to = addDays(addMonths(from, 1), -1);
     refuseDistantDay(book, from);
     const days = Array.from({ length: MOST_DAYS_IN_MONTH }, (_, index) => addDays(from, index));
     const { terms } = listingOf(market, plan.fundCode);
@@ -70,7 +60,7 @@ export function planHistoryRoutes(app: FastifyInstance): void {
         nisaYear:
           plan.frame === "taxable" || turn.skipReason ? null : nisaYearOfRun(calendar, terms, turn.date),
       })),
-      holidays: days.filter((each) => each <= to && weekdayOf(each) % 6 !== 0 && !calendar.isOpen(each)),
+      holidays: days.filter((each) => each <= to && !isWeekend(each) && !calendar.isOpen(each)),
     };
   });
 

@@ -1,15 +1,15 @@
 import type { Fill } from "@kotsubu/core/book/book";
-import { addDays, type Day } from "@kotsubu/core/calendar/day";
+import { type Day } from "@kotsubu/core/calendar/day";
 import { marketClosesAt } from "@kotsubu/core/calendar/hours";
 import { fundFill } from "@kotsubu/core/funds/fill";
 import type { Listing } from "@kotsubu/core/market/listing";
-import { indexOnOrBefore } from "@kotsubu/core/market/prices";
+import { indexBefore } from "@kotsubu/core/market/prices";
 import type { Dealing } from "../firm/dealing";
 
 const STANDARD_FEE = { percent: 0.11, minimumYen: 55 };
 
 function firstCloseFrom({ days, closes }: Listing, day: Day): Fill | null {
-  const index = indexOnOrBefore(days, addDays(day, -1)) + 1;
+  const index = indexBefore(days, day) + 1;
   return index < days.length ? { price: closes[index]!, at: marketClosesAt(days[index]!) } : null;
 }
 
