@@ -1,7 +1,8 @@
 import { advance } from "@kotsubu/core/book/advance";
 import { expect } from "vitest";
 import { loadBooks } from "../../src/ledger/load";
-import { isStaleWrite, saveBooks } from "../../src/ledger/save";
+import { saveBooks } from "../../src/ledger/save";
+import { isStaleWrite } from "../../src/ledger/save-sql";
 import { buying, jst, planning, test } from "./support";
 
 /** Does what another server does at `time`, all but its write. Gives that write, which says whether it was turned down. */
