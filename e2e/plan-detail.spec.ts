@@ -150,3 +150,29 @@ test("with an expired link a plan can be read, and asks for a re-link before any
   await app.open("/plan/new?code=WORLD", { as: me });
   await expect(app.button("Re-link account")).toBeVisible();
 });
+
+test("a plan says what its figures leave out, and selling says that it goes on", async ({
+  server,
+  app,
+  page,
+}) => {
+  await addWorldFund(server);
+  await server.operator.post("/operator/instruments/WORLD/distributions", {
+    day: "2027-01-19",
+    yenPer10000Units: 500,
+  });
+  const me = await newSaver(server, 10_000);
+  await server.moveClock("2027-01-20T10:00:00+09:00");
+  await app.open("/trade/WORLD?side=sell", { as: me });
+  await page.getByRole("radio", { name: "All", exact: true }).click();
+  await app.button("Review order").click();
+  await expect(app.text(/^Selling does not stop your plan/)).toBeVisible();
+  await app.checkScreen("sell-with-plan");
+  await app.button("Place sell order").click();
+  await expect(app.text("Order received")).toBeVisible();
+
+  await server.moveClock("2027-01-22T10:00:00+09:00");
+  await app.open(me.planPath, { as: me });
+  await expect(page.getByTestId("figures-note")).toContainText(/since sold.*Distributions are not counted/s);
+  await app.checkScreen("plan-left-out");
+});
