@@ -4,7 +4,7 @@ export const usePlanStrings = defineStrings({
   en: {
     salesLeftOut: "This value includes units that you have since sold. What you hold now is in Assets.",
     distributionsLeftOut:
-      "Distributions are not counted here, so you have done better than this. Reinvested ones are in Assets.",
+      "Distributions are not counted here: they come on top. Reinvested ones are in Assets.",
     start: "Start a plan",
     yourPlans: "Your plans",
     ended: "Ended plans",
@@ -52,8 +52,7 @@ export const usePlanStrings = defineStrings({
   },
   ja: {
     salesLeftOut: "この評価額は、売却済みの口数も含みます。いまの保有分は「資産」で確認できます。",
-    distributionsLeftOut:
-      "分配金を含まないため、実際の損益はこれより上です。再投資した分は「資産」に表示されます。",
+    distributionsLeftOut: "この損益に分配金は含まれません。再投資した分は「資産」に表示されます。",
     start: "つみたてを始める",
     yourPlans: "設定中のつみたて",
     ended: "終了したつみたて",
