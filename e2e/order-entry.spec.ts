@@ -19,6 +19,10 @@ test("the keypad takes taps, hardware keys and pasted amounts", async ({ server,
   await app.button("Delete").click({ delay: 900 });
   await expect(amount).toHaveText("¥0");
 
+  await app.button("5").dblclick();
+  await expect(amount).toHaveText("¥55");
+  expect(await page.evaluate(() => getSelection().toString())).toBe("");
+
   await app.button("¥1,000").click();
   await page.keyboard.type("1,200.5");
   await expect(amount).toHaveText("¥1,200");

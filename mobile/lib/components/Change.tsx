@@ -36,25 +36,27 @@ export const Change = memo(function Change({
       : hidden
         ? signedYenText(yen).replace(/[\d,.]+/, "••••")
         : signedYenText(yen);
+  const figure = (
+    <View style={styles.figure} testID={period === undefined ? testID : undefined}>
+      {direction !== 0 && (
+        <Icon
+          name={direction > 0 ? "arrow-up-right" : "arrow-down-right"}
+          size={TYPE[variant].size}
+          tone={tone}
+        />
+      )}
+      <Text variant={variant} weight="600" tone={tone} tabular style={styles.shrinks}>
+        {amount && rate ? `${amount} (${rate})` : (amount ?? rate)}
+      </Text>
+    </View>
+  );
+  if (period === undefined) return figure;
   return (
     <View style={styles.line} testID={testID}>
-      <View style={styles.figure}>
-        {direction !== 0 && (
-          <Icon
-            name={direction > 0 ? "arrow-up-right" : "arrow-down-right"}
-            size={TYPE[variant].size}
-            tone={tone}
-          />
-        )}
-        <Text variant={variant} weight="600" tone={tone} tabular style={styles.shrinks}>
-          {amount && rate ? `${amount} (${rate})` : (amount ?? rate)}
-        </Text>
-      </View>
-      {period !== undefined && (
-        <Text variant={variant} weight="500" tone="quiet" style={styles.shrinks}>
-          {period}
-        </Text>
-      )}
+      {figure}
+      <Text variant={variant} weight="500" tone="quiet" style={styles.shrinks}>
+        {period}
+      </Text>
     </View>
   );
 });
@@ -67,6 +69,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     maxWidth: "100%",
   },
-  figure: { flexDirection: "row", alignItems: "center", gap: 2, flexShrink: 1 },
+  figure: { flexDirection: "row", alignItems: "center", gap: 2, maxWidth: "100%" },
   shrinks: { flexShrink: 1 },
 });

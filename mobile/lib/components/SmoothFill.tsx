@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { type LayoutRectangle, StyleSheet, View } from "react-native";
 import { getSvgPath } from "react-native-figma-squircle";
 import Svg, { Path } from "react-native-svg";
@@ -12,21 +12,22 @@ export const SmoothFill = memo(function SmoothFill({
   cornerRadius: number;
 }): ReactNode {
   const [box, setBox] = useState<LayoutRectangle>();
-  const measured = box !== undefined && box.width > 0;
+  const outline = useMemo(
+    () =>
+      box?.width && getSvgPath({ width: box.width, height: box.height, cornerRadius, cornerSmoothing: 1 }),
+    [box, cornerRadius],
+  );
   return (
     <View
       aria-hidden
       style={[styles.behind, { borderRadius: cornerRadius + 2, backgroundColor: color }]}
       onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
     >
-      {measured && (
+      {box && outline ? (
         <Svg width={box.width} height={box.height}>
-          <Path
-            fill={color}
-            d={getSvgPath({ width: box.width, height: box.height, cornerRadius, cornerSmoothing: 1 })}
-          />
+          <Path fill={color} d={outline} />
         </Svg>
-      )}
+      ) : null}
     </View>
   );
 });

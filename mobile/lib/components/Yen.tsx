@@ -1,8 +1,9 @@
 import { memo, type ReactNode, useState } from "react";
-import { Text as NativeText, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text as NativeText, StyleSheet, type TextStyle, useWindowDimensions, View } from "react-native";
 import { HIDDEN_YEN, signedYenText, yenText } from "@/lib/i18n/numbers";
 import { usePreferences } from "@/lib/storage/preferences";
 import { TYPE, typeStyle } from "@/lib/theme";
+import { declared } from "@/lib/theme/declared";
 import { Text, type TextProps } from "./Text";
 
 interface YenProps extends Omit<TextProps, "children"> {
@@ -43,16 +44,21 @@ type FigureProps = Omit<TextProps, "children"> &
 
 function Figure({ text, shrink, style, ...rest }: FigureProps): ReactNode {
   const [sign, digits] = text.split("¥");
-  const { fontSize = 0, letterSpacing = 0 } = typeStyle(rest.variant, false, rest.maxScale);
-  const symbolScale = TYPE[rest.variant].size >= SMALLEST_FITTED_SIZE ? SYMBOL_SCALE : 0.88;
+  const { variant, maxScale } = rest;
+  const symbolScale = TYPE[variant].size >= SMALLEST_FITTED_SIZE ? SYMBOL_SCALE : 0.88;
+
+  function sized(scale: number): TextStyle {
+    const build = (): TextStyle => {
+      const { fontSize = 0, letterSpacing = 0 } = typeStyle(variant, false, maxScale);
+      return { fontSize: fontSize * shrink * scale, letterSpacing: letterSpacing * shrink };
+    };
+    return shrink === 1 ? declared(`yen ${variant} ${maxScale} ${scale}`, build) : build();
+  }
+
   return (
-    <Text
-      tabular
-      {...rest}
-      style={[{ fontSize: fontSize * shrink, letterSpacing: letterSpacing * shrink }, style]}
-    >
+    <Text tabular {...rest} style={[sized(1), style]}>
       {sign}
-      <NativeText style={{ fontSize: fontSize * shrink * symbolScale }}>¥</NativeText>
+      <NativeText style={sized(symbolScale)}>¥</NativeText>
       {digits}
     </Text>
   );

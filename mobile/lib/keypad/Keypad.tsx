@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.card,
-    userSelect: "none",
   },
 });
