@@ -31,7 +31,7 @@ export function arrayParameter(position: number, type: string): string {
 }
 
 /**
- * The driver's own array writer took a third of a batch's time. JSON's quoting suits PostgreSQL's arrays for any text
+ * The driver's own array writer is slow. JSON's quoting suits PostgreSQL's arrays for any text
  * without control characters, so members' own words must come here only inside JSON, where those are already escaped.
  */
 export function arrayLiteral(values: unknown[]): string {

@@ -7,8 +7,6 @@ import accounts from "./migrations/004-accounts";
 import alerts from "./migrations/005-alerts";
 import community from "./migrations/006-community";
 import service from "./migrations/007-service";
-import security from "./migrations/008-security";
-import transfersAndAlerts from "./migrations/009-transfers-and-alerts";
 
 const MIGRATIONS: Record<string, string> = {
   "001-members": members,
@@ -18,8 +16,6 @@ const MIGRATIONS: Record<string, string> = {
   "005-alerts": alerts,
   "006-community": community,
   "007-service": service,
-  "008-security": security,
-  "009-transfers-and-alerts": transfersAndAlerts,
 };
 
 const MIGRATION_LOCK = 0x6b6f7473;

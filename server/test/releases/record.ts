@@ -9,6 +9,7 @@ import { apply, brokerLogin, link, newcomer } from "../support/accounts";
 import { withRequestId } from "../support/client";
 import { newStorage, startTestServer } from "../support/server";
 import { flatPrices } from "../support/prices";
+import { turnOnTwoStep } from "../support/two-step";
 
 const storage = await newStorage({ embedded: true });
 const server = await startTestServer({ now: "2026-12-01T10:00:00+09:00", environment: storage.environment });
@@ -57,7 +58,7 @@ await me.put("/favourites/130A", { alertsOn: true });
 await me.post("/push/register", { token: "sample-device", permission: "granted" });
 await tick(1_060);
 
-const other = await newcomer(server, "sample-applicant");
+const other = await turnOnTwoStep(await newcomer(server, "sample-applicant"));
 const application = await apply(server, other);
 const post = await me.post(
   "/posts",
@@ -98,6 +99,7 @@ const replies = Object.fromEntries(await Promise.all(paths.map(async (path) => [
 const facts = {
   engine: ENGINE_VERSION,
   loginId: me.loginId,
+  twoStep: { loginId: other.loginId, key: other.key, recoveryCode: other.recoveryCodes[0] },
   planId: plan.id,
   applicationId: application.id,
   replies,

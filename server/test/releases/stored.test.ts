@@ -9,6 +9,7 @@ import { readSettings } from "../../src/settings";
 import { folderForTest, onPostgres, serverForTest, storageForTest } from "../platform/support";
 import { PASSWORD } from "../support/accounts";
 import { OPERATOR_TOKEN } from "../support/client";
+import { codeFrom } from "../support/two-step";
 
 const folder = join(import.meta.dirname, "stored");
 const releases = readdirSync(folder).flatMap((name) => /^(.*)\.json$/.exec(name)?.[1] ?? []);
@@ -19,7 +20,7 @@ test("this release has stored its data set", () => {
 
 describe.each(releases)("what release %s stored", (release) => {
   const file = join(folder, release);
-  const { engine, loginId, planId, applicationId, replies } = JSON.parse(
+  const { engine, loginId, twoStep, planId, applicationId, replies } = JSON.parse(
     readFileSync(`${file}.json`, "utf8"),
   );
 
@@ -39,6 +40,15 @@ describe.each(releases)("what release %s stored", (release) => {
     const headers = { authorization: `Bearer ${OPERATOR_TOKEN}` };
     const photo = await fetch(`${server.url}/operator/applications/${applicationId}/photo`, { headers });
     expect(Buffer.from(await photo.arrayBuffer()).toString("hex", 0, 2)).toBe("ffd8");
+    const signIn = (oneTimeCode) =>
+      server.visitor.send("POST", "/auth/sign-in", {
+        loginId: twoStep.loginId,
+        password: PASSWORD,
+        oneTimeCode,
+      });
+    expect((await signIn(undefined)).body.code).toBe("code_required");
+    for (const code of [codeFrom(twoStep.key, 1), twoStep.recoveryCode])
+      expect((await signIn(code)).status).toBe(200);
 
     await server.moveClock("2027-02-01T22:00:00+09:00");
     // Two runs were waiting for their NAV, 15 more have run since, and the last of those is waiting now.

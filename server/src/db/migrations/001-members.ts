@@ -15,6 +15,25 @@ create table credentials (
   password_hash text not null
 );
 
+create table second_steps (
+  user_id uuid primary key references credentials on delete cascade,
+  sealed_key bytea not null,
+  active boolean not null default false,
+  last_period bigint not null default 0
+);
+
+create table recovery_codes (
+  user_id uuid not null references second_steps on delete cascade,
+  code_hash text not null,
+  primary key (user_id, code_hash)
+);
+
+create table reset_codes (
+  user_id uuid primary key references credentials on delete cascade,
+  code_hash text not null unique,
+  expires_at bigint not null
+);
+
 create table known_sources (
   user_id uuid not null references credentials on delete cascade,
   source_hash text not null,
@@ -24,7 +43,11 @@ create table known_sources (
 
 create table sessions (
   token_hash text primary key,
+  id bigint generated always as identity,
   user_id uuid not null references users,
+  device text check (device in ('ios', 'android', 'web')),
+  created_at bigint not null,
+  used_at bigint not null,
   expires_at bigint not null
 );
 create index on sessions (user_id);

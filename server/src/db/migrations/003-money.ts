@@ -166,6 +166,15 @@ create table snapshots (
   primary key (account_id, date)
 );
 
+create table unfinished_transfers (
+  account_id bigint not null,
+  request_id uuid not null,
+  kind text not null,
+  amount_yen bigint not null check (amount_yen > 0),
+  retry_at bigint not null default 0,
+  primary key (account_id, request_id, kind)
+);
+
 create table requests (
   account_id bigint not null,
   id uuid not null,

@@ -44,8 +44,7 @@ create table practice_logins (
   login_id text primary key,
   password_hash text not null,
   account_id bigint not null unique references accounts,
-  holdings jsonb not null,
-  drifts boolean not null
+  holdings jsonb not null
 );
 
 create table practice_consents (

@@ -8,10 +8,12 @@ create table favourites (
   alerts_on boolean not null default false,
   threshold_pct numeric(3, 1) not null,
   added_at bigint not null,
+  armed_at bigint not null default 0,
   id bigint generated always as identity,
   primary key (user_id, code)
 );
 create index on favourites (code, threshold_pct) where alerts_on;
+create index on favourites (code, armed_at) where alerts_on;
 
 create table alert_settings (
   user_id uuid primary key references users,
