@@ -19,6 +19,15 @@
       [role="button"] {
         word-break: auto-phrase;
       }
+      /* A tap on a control would leave a caret there, which the browser seeks again at every later tap once its screen is covered. */
+      [role="button"],
+      [role="checkbox"],
+      [role="radio"],
+      [role="switch"],
+      [role="tab"] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       /* A covered screen keeps its size, as on a phone. Otherwise its list measures every row as zero, and can come back blank. */
       #root [aria-hidden="true"][style*="display: none"] {
         display: flex !important;
