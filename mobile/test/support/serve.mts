@@ -2,6 +2,8 @@
 import { startTestServer } from "../../../server/test/support/server";
 
 const server = await startTestServer();
+// Jest can spend minutes compiling without a pause, and would then write to a connection that had timed out.
+server.app.server.keepAliveTimeout = 0;
 process.once("disconnect", () => void server.stop());
 await server.addInstrument(
   "WORLD",

@@ -15,8 +15,19 @@ const BATCH_SNAPSHOTS = 5_000;
 const OTHER_SERVER_WAIT_MS = 20;
 const FAULTY_RETRY_MS = HOUR_MS;
 
-const DUE_SQL = "select id from accounts where due_at <= $1 order by due_at, id";
-const CLAIM_ONE_SQL = "select id from accounts where due_at <= $1 and id = $2 for update skip locked";
+/** An account's place in the queue. */
+interface Due {
+  dueAt: Instant;
+  id: number;
+}
+
+const FRONT: Due = { dueAt: Number.MIN_SAFE_INTEGER, id: 0 };
+
+const DUE_SQL = "select due_at, id from accounts where due_at <= $1";
+const ANY_DUE_SQL = `${DUE_SQL} order by due_at, id limit 1`;
+// Visited accounts leave dead entries at the index's front. Starting there each time would slow a long queue.
+const QUEUE_SQL = `${DUE_SQL} and (due_at, id) >= ($2, $3) order by due_at, id`;
+const CLAIM_ONE_SQL = `${DUE_SQL} and id = $2 for update skip locked`;
 
 function paceOf({ settings }: Context): typeof ON_POSTGRES {
   return settings.DATABASE_URL ? ON_POSTGRES : ON_EMBEDDED;
@@ -52,24 +63,29 @@ function isOwnFault(error: unknown): boolean {
   );
 }
 
-/** Gives the number of accounts claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
-async function runBatch(context: Context, now: Instant, onlyId?: number): Promise<number> {
+/** Gives the first account claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
+async function runBatch(
+  context: Context,
+  now: Instant,
+  from: Due,
+  onlyId?: number,
+): Promise<Due | undefined> {
   const { db, events, log } = context;
-  const claimSql = `${DUE_SQL} limit ${paceOf(context).batchAccounts} for update skip locked`;
-  let ids: number[] = [];
+  const claimSql = `${QUEUE_SQL} limit ${paceOf(context).batchAccounts} for update skip locked`;
+  let claimed: Due[] = [];
   try {
     const userIds = await db.transaction().execute(async (trx) => {
-      const claimed = await (onlyId === undefined
-        ? runPrepared<{ id: number }>(trx, claimSql, [now])
-        : runPrepared<{ id: number }>(trx, CLAIM_ONE_SQL, [now, onlyId]));
-      ids = claimed.map(({ id }) => id);
+      claimed = await (onlyId === undefined
+        ? runPrepared<Due>(trx, claimSql, [now, from.dueAt, from.id])
+        : runPrepared<Due>(trx, CLAIM_ONE_SQL, [now, onlyId]));
+      const ids = claimed.map(({ id }) => id);
       return visit(context, trx, ids, now);
     });
     await events.tellMembers(userIds, { type: "account.changed" });
   } catch (error) {
-    if (!isOwnFault(error) || ids.length === 0) throw error;
+    if (!isOwnFault(error) || claimed.length === 0) throw error;
     if (onlyId === undefined) {
-      for (const id of ids) await runBatch(context, now, id);
+      for (const { id } of claimed) await runBatch(context, now, from, id);
     } else {
       log.error(
         { err: error, accountId: onlyId },
@@ -82,17 +98,18 @@ async function runBatch(context: Context, now: Instant, onlyId?: number): Promis
         .execute();
     }
   }
-  return ids.length;
+  return claimed[0];
 }
 
 /** Returns once no account is due, whichever servers did the work, or as soon as `signal` asks. */
 export async function runDueAccounts(context: Context, now: Instant, signal?: AbortSignal): Promise<void> {
   const { workerCount } = paceOf(context);
   async function work(): Promise<void> {
-    while (!signal?.aborted && (await runBatch(context, now)) > 0);
+    let from: Due | undefined = FRONT;
+    while (from && !signal?.aborted) from = await runBatch(context, now, from);
   }
   for (let round = 0; !signal?.aborted; round++) {
-    if ((await runPrepared(context.db, `${DUE_SQL} limit 1`, [now])).length === 0) return;
+    if ((await runPrepared(context.db, ANY_DUE_SQL, [now])).length === 0) return;
     if (round > 0) await setTimeout(OTHER_SERVER_WAIT_MS);
     const outcomes = await Promise.allSettled(Array.from({ length: workerCount }, work));
     for (const outcome of outcomes) if (outcome.status === "rejected") throw outcome.reason;
