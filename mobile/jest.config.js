@@ -1,6 +1,11 @@
 /* global __dirname */
 const { join } = require("node:path");
 
+// renderRouter turns fake timers on, but the real server answers in real time.
+const CLOCKS = ["Date", "hrtime", "performance"];
+const TIMERS = ["Timeout", "Interval", "Immediate"].flatMap((name) => [`set${name}`, `clear${name}`]);
+const FRAMES = ["AnimationFrame", "IdleCallback"].flatMap((name) => [`request${name}`, `cancel${name}`]);
+
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // This option belongs to a whole run, and Jest warns of it in a project.
@@ -11,6 +16,7 @@ function projectFor(platform) {
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     testEnvironment: "<rootDir>/test/support/environment.js",
     setupFilesAfterEnv: ["<rootDir>/test/support/phone.tsx"],
+    fakeTimers: { doNotFake: [...CLOCKS, ...TIMERS, ...FRAMES, "nextTick", "queueMicrotask"] },
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       "^@/(.*)$": "<rootDir>/$1",

@@ -6,9 +6,6 @@ import { clientFor } from "../../../server/test/support/client";
 
 export const server = clientFor(SERVER_URL);
 
-// renderRouter turns fake timers on, and the real server answers in real time.
-jest.useFakeTimers = () => jest;
-
 afterEach(() => queryClient.clear());
 
 export function openApp(initialUrl: string, member?: { token: string }) {
