@@ -64,37 +64,32 @@ function isOwnFault(error: unknown): boolean {
 }
 
 /** Gives the first account claimed. The claim is a statement of its own, so that the read sees what the lock waited for. */
-async function runBatch(
-  context: Context,
-  now: Instant,
-  from: Due,
-  onlyId?: number,
-): Promise<Due | undefined> {
+async function runBatch(context: Context, now: Instant, from: Due, alone = false): Promise<Due | undefined> {
   const { db, events, log } = context;
   const claimSql = `${QUEUE_SQL} limit ${paceOf(context).batchAccounts} for update skip locked`;
   let claimed: Due[] = [];
   try {
     const userIds = await db.transaction().execute(async (trx) => {
-      claimed = await (onlyId === undefined
-        ? runPrepared<Due>(trx, claimSql, [now, from.dueAt, from.id])
-        : runPrepared<Due>(trx, CLAIM_ONE_SQL, [now, onlyId]));
+      claimed = await (alone
+        ? runPrepared<Due>(trx, CLAIM_ONE_SQL, [now, from.id])
+        : runPrepared<Due>(trx, claimSql, [now, from.dueAt, from.id]));
       const ids = claimed.map(({ id }) => id);
       return visit(context, trx, ids, now);
     });
     await events.tellMembers(userIds, { type: "account.changed" });
   } catch (error) {
     if (!isOwnFault(error) || claimed.length === 0) throw error;
-    if (onlyId === undefined) {
-      for (const { id } of claimed) await runBatch(context, now, from, id);
+    if (!alone) {
+      for (const due of claimed) await runBatch(context, now, due, true);
     } else {
       log.error(
-        { err: error, accountId: onlyId },
+        { err: error, accountId: from.id },
         "An account's steps failed; the others go on, and it is tried again in an hour",
       );
       await db
         .updateTable("accounts")
         .set({ dueAt: now + FAULTY_RETRY_MS })
-        .where("id", "=", onlyId)
+        .where("id", "=", from.id)
         .execute();
     }
   }

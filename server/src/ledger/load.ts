@@ -154,5 +154,6 @@ export async function loadBooks(
     for (const { code } of book.orders) needed.add(code);
     for (const { code } of book.dividends) needed.add(code);
   }
-  return { loaded, market: await marketFor(context, db, needed, rows[0]?.row[3]) };
+  const [, , , marketVersion] = rows[0]?.row ?? [];
+  return { loaded, market: await marketFor(context, db, needed, marketVersion) };
 }

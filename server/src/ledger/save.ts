@@ -56,7 +56,9 @@ class Rows implements Write {
 export function saveBooks(db: Db, books: readonly LoadedBook[]): Promise<unknown> {
   const gathered: Rows[] = [];
   function gather(layout: Layout, kind: Write["kind"]): Rows {
-    return gathered[gathered.push(new Rows(layout, kind)) - 1]!;
+    const rows = new Rows(layout, kind);
+    gathered.push(rows);
+    return rows;
   }
 
   for (const part of KEPT_PARTS) {
